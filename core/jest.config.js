@@ -1,0 +1,7 @@
+export default {
+  displayName: 'core',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['ts-jest', { useESM: true }] },
+  setupFiles: ['<rootDir>/../scripts/seedProperties.mjs'],
+};

@@ -1,0 +1,13 @@
+import type { Account, ProfileChange } from '@companion/core/model/account';
+
+import type { Observable } from './observable';
+
+/** The device's copy of the account. It is there offline, and a failed look-up changes nothing. */
+export interface AccountStore extends Observable {
+  get(): Account;
+  refresh(): Promise<void>;
+  /** Needs the server; rejects with an `ApiFailure`. */
+  changeProfile(change: ProfileChange): Promise<void>;
+  /** Takes effect at once, offline too, and reaches the server when it can. */
+  raiseCrisisFlag(): void;
+}
