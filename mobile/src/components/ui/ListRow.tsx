@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  label: string;
+  detail?: string;
+  icon: IconName;
+  onPress: () => void;
+  /** Makes the row a switch. */
+  on?: boolean;
+};
+
+/** One line of a menu inside a card. */
+export function ListRow({ label, detail, icon, onPress, on }: ListRowProps): ReactElement {
+  return (
+    <Touchable
+      role={on === undefined ? 'button' : 'switch'}
+      aria-checked={on}
+      label={detail ? `${label}. ${detail}` : label}
+      onPress={onPress}
+      className="flex-row items-center gap-3"
+    >
+      <View className="h-10 w-10 items-center justify-center rounded-full bg-calm">
+        <Icon name={icon} tone="onCalm" size={20} />
+      </View>
+      <View className="flex-1">
+        <Text variant="lead">{label}</Text>
+        {detail ? <Text tone="muted">{detail}</Text> : null}
+      </View>
+      {on === undefined ? (
+        <Icon name="chevron-forward" tone="muted" size={20} />
+      ) : (
+        <View
+          className={`w-12 rounded-full p-1 ${on ? 'items-end bg-second' : 'items-start bg-outline'}`}
+        >
+          <View className="h-5 w-5 rounded-full bg-on-second" />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Toaster } from 'sonner-native';
+
+import { RADII } from '@/design-system/shape';
+import { FONTS } from '@/design-system/type';
+import { useTheme } from '@/hooks/ui/useTheme';
+
+import { Icon } from './Icon';
+
+/** Clears the header, so that a toast never covers "Get help now". */
+const BELOW_HEADER = 76;
+
+export function Toasts(): ReactElement {
+  const theme = useTheme();
+  return (
+    <Toaster
+      visibleToasts={1}
+      offset={BELOW_HEADER}
+      icons={{ info: <Icon name="information-circle-outline" /> }}
+      toastOptions={{
+        style: {
+          backgroundColor: theme.card,
+          borderColor: theme.edge,
+          borderWidth: 2,
+          borderRadius: RADII.button,
+          boxShadow: `2px 2px 0px ${theme.edge}`,
+        },
+        titleStyle: { fontFamily: FONTS.body, fontWeight: '400', fontSize: 16, color: theme.ink },
+      }}
+    />
+  );
+}

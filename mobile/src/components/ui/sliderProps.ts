@@ -1,0 +1,7 @@
+export type SliderProps = {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+};

@@ -1,0 +1,6 @@
+export type TimeFieldProps = {
+  label: string;
+  /** HH:mm */
+  value: string;
+  onChange: (value: string) => void;
+};

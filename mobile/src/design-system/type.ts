@@ -1,0 +1,1 @@
+export const FONTS = { body: 'Sniglet', sketch: 'CabinSketch' } as const;
