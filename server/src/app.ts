@@ -1,0 +1,84 @@
+import 'reflect-metadata';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type Request } from 'express';
+import {
+  Interceptor,
+  useContainer,
+  useExpressServer,
+  type Action,
+  type InterceptorInterface,
+} from 'routing-controllers';
+
+import type { Reply } from '@companion/core/model/errors';
+
+import { answerErrors } from './middlewares/errors';
+import { checkMember } from './middlewares/member';
+import { limitFloods, readJsonBody } from './middlewares/requestLimits';
+import { securityHeaders, serveAssets, servePages } from './middlewares/web';
+import type { AreaContext } from './modules/context';
+import { ApiError } from './utils/apiError';
+
+/** Expo's development server runs on another port of the same machine. */
+const DEVELOPMENT_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+@Interceptor()
+class Envelope implements InterceptorInterface {
+  intercept(_action: Action, data: unknown = {}): Reply<unknown> {
+    return { success: true, data };
+  }
+}
+
+// routing-controllers has one container for the process, so each app keeps its own controllers.
+useContainer(
+  {
+    get: (type, action) =>
+      (action?.request as Request | undefined)?.app.locals.controllers.get(type),
+  },
+  { fallback: true },
+);
+
+export function createApp({ config, logger, areas, signIns, tokens }: AreaContext): Express {
+  const controllers = new Map(
+    areas
+      .flatMap((area) => area.controllers ?? [])
+      .map((instance) => [instance.constructor, instance]),
+  );
+  const app = express();
+  app.locals.controllers = controllers;
+  app.set('trust proxy', config.trustedProxies);
+  app.set('query parser', 'simple');
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(securityHeaders(config.production));
+  if (!config.production) app.use(cors({ origin: DEVELOPMENT_ORIGIN }));
+  app.use(compression());
+  app.use(servePages(config.webDir));
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(limitFloods(config.requestsPerMinute, tokens));
+  app.use(readJsonBody());
+  app.get('/ping', (_request, response) => void response.status(204).end());
+
+  useExpressServer(app, {
+    controllers: [...controllers.keys()],
+    interceptors: [Envelope],
+    middlewares: [],
+    authorizationChecker: checkMember(signIns),
+    defaultErrorHandler: false,
+    classTransformer: false,
+    validation: false,
+  });
+  // routing-controllers passes on even the requests that it has answered.
+  app.use((_request, response, next) => {
+    if (!response.headersSent) next();
+  });
+
+  app.use(serveAssets(config.webDir));
+  app.use((_request, _response, next) => next(new ApiError('not_found', 'There is nothing here.')));
+  app.use(answerErrors(logger));
+  return app;
+}

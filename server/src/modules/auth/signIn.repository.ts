@@ -1,0 +1,53 @@
+import type { User } from '@companion/core/model/account';
+
+import type { Database } from '../../database/database';
+
+export type SignedInUser = Pick<User, 'id' | 'role' | 'timezone'>;
+
+export class SignInRepository {
+  constructor(private readonly database: Database) {}
+
+  async create(id: string, userId: string, expiresAt: Date): Promise<void> {
+    await this.database.query(
+      'INSERT INTO sign_ins (id, user_id, generation, expires_at) VALUES ($1, $2, 0, $3)',
+      [id, userId, expiresAt],
+    );
+  }
+
+  async findUser(id: string): Promise<SignedInUser | undefined> {
+    const [user] = await this.database.query<SignedInUser>(
+      `SELECT users.id, role, timezone FROM sign_ins JOIN users ON users.id = user_id
+       WHERE sign_ins.id = $1`,
+      [id],
+    );
+    return user;
+  }
+
+  /** Moves to the generation after `used`, if that is the newest or the one before. Gives the user's id. */
+  async rotate(id: string, used: number, now: Date, expiresAt: Date): Promise<string | undefined> {
+    const [row] = await this.database.query<{ userId: string }>(
+      `UPDATE sign_ins SET generation = $2::integer + 1, expires_at = $4
+       WHERE id = $1 AND generation IN ($2, $2 + 1) AND expires_at > $3
+       RETURNING user_id AS "userId"`,
+      [id, used, now, expiresAt],
+    );
+    return row?.userId;
+  }
+
+  async findEnded(ids: string[]): Promise<string[]> {
+    const rows = await this.database.query<{ id: string }>(
+      `SELECT id FROM unnest($1::uuid[]) AS asked (id)
+       WHERE NOT EXISTS (SELECT 1 FROM sign_ins WHERE sign_ins.id = asked.id)`,
+      [ids],
+    );
+    return rows.map(({ id }) => id);
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.database.query('DELETE FROM sign_ins WHERE id = $1', [id]);
+  }
+
+  async removeExpired(now: Date): Promise<void> {
+    await this.database.query('DELETE FROM sign_ins WHERE expires_at <= $1', [now]);
+  }
+}

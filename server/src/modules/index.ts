@@ -1,0 +1,19 @@
+import { accountModule } from './account/account.module';
+import type { AreaModule } from './area';
+import { authModule } from './auth/auth.module';
+import { billingModule } from './billing/billing.module';
+import { healthModule } from './health/health.module';
+import { recordsModule } from './records/records.module';
+import { throttleModule } from './throttle/throttle.module';
+import { usageModule } from './usage/usage.module';
+
+// prettier-ignore
+export const AREA_MODULES: readonly AreaModule[] = [
+  accountModule,
+  authModule,
+  billingModule,
+  healthModule,
+  recordsModule,
+  throttleModule,
+  usageModule,
+];
