@@ -8,6 +8,8 @@ export interface AccountStore extends Observable {
   refresh(): Promise<void>;
   /** Needs the server; rejects with an `ApiFailure`. */
   changeProfile(change: ProfileChange): Promise<void>;
+  /** Takes in an account that another route answered with, such as a purchase. */
+  adopt(account: Account): void;
   /** Takes effect at once, offline too, and reaches the server when it can. */
   raiseCrisisFlag(): void;
 }

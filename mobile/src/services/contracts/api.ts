@@ -14,6 +14,10 @@ export class ApiFailure extends Error {
   }
 }
 
+export function failedWith(error: unknown, ...codes: FailureCode[]): error is ApiFailure {
+  return error instanceof ApiFailure && codes.includes(error.code);
+}
+
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Resolves to a reply's `data`, or rejects with an `ApiFailure`. */

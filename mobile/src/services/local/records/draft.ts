@@ -1,0 +1,85 @@
+import { keyOf, type Change, type Entry } from './changes';
+import { bucketOf, copyOf, count, madeAt, overflowOf, type Head } from './layout';
+
+export type Bucket = ReadonlyMap<string, Entry>;
+
+export function byKey(entries: Entry[]): Map<string, Entry> {
+  return new Map(entries.map((entry) => [keyOf(entry), entry]));
+}
+
+/** The next revision, worked out in memory. Each record is in the head or in its bucket, never both. */
+export class Draft {
+  readonly head: Head;
+  readonly rewritten = new Map<string, Map<string, Entry>>();
+  private readonly recent: Map<string, Entry>;
+
+  constructor(
+    previous: Head,
+    private readonly readBucket: (bucket: string) => Promise<Bucket>,
+  ) {
+    this.recent = byKey(previous.entries);
+    this.head = {
+      ...previous,
+      revision: previous.revision + 1,
+      buckets: { ...previous.buckets },
+      archivedUntil: { ...previous.archivedUntil },
+      tally: copyOf(previous.tally),
+    };
+  }
+
+  recentEntries(): Entry[] {
+    return [...this.recent.values()];
+  }
+
+  async apply(key: string, changes: Change[]): Promise<void> {
+    const archived = !this.recent.has(key) && (await this.bucket(bucketOf(key))).get(key);
+    const held = archived || this.recent.get(key);
+    const next = changes.reduce<Entry | undefined>((entry, change) => change(entry), held);
+    if (!next || next === held) return;
+    if (archived) (await this.rewrite(bucketOf(key))).delete(key);
+    this.recent.set(key, next);
+    count(this.head.tally, held, -1);
+    count(this.head.tally, next, 1);
+  }
+
+  /** Gathers every record that `keep` accepts and counts them afresh, for `finish` to lay out. */
+  async regather(keep: (entry: Entry) => boolean = () => true): Promise<void> {
+    for (const name of Object.keys(this.head.buckets)) {
+      const bucket = await this.rewrite(name);
+      bucket.forEach((entry, key) => this.recent.set(key, entry));
+      bucket.clear();
+    }
+    this.head.archivedUntil = {};
+    this.head.tally = { unsynced: 0, dates: {} };
+    for (const [key, entry] of this.recent) {
+      if (keep(entry)) count(this.head.tally, entry, 1);
+      else this.recent.delete(key);
+    }
+  }
+
+  async finish(): Promise<void> {
+    const { archivedUntil, buckets } = this.head;
+    for (const entry of overflowOf(this.recentEntries())) {
+      const key = keyOf(entry);
+      (await this.rewrite(bucketOf(key))).set(key, entry);
+      this.recent.delete(key);
+      const until = archivedUntil[entry.type];
+      if (!entry.deleted && (!until || Date.parse(madeAt(entry)) > Date.parse(until))) {
+        archivedUntil[entry.type] = madeAt(entry);
+      }
+    }
+    for (const [name, bucket] of this.rewritten) if (bucket.size === 0) delete buckets[name];
+    this.head.entries = this.recentEntries();
+  }
+
+  private async bucket(name: string): Promise<Bucket> {
+    return this.rewritten.get(name) ?? this.readBucket(name);
+  }
+
+  private async rewrite(name: string): Promise<Map<string, Entry>> {
+    const bucket = this.rewritten.get(name) ?? new Map(await this.readBucket(name));
+    this.rewritten.set(name, bucket);
+    this.head.buckets[name] = this.head.revision;
+    return bucket;
+  }
+}
