@@ -19,7 +19,10 @@ const publicApi: Api = { call: (method, path, body) => transport({ method, path,
 
 /** The one place where implementations are picked. */
 export const services = {
-  auth: createAuth({ device, transport, connectivity, now: () => Date.now(), timezone }, sharedValues),
+  auth: createAuth(
+    { device, transport, connectivity, now: () => Date.now(), timezone },
+    sharedValues,
+  ),
   connectivity,
   publicApi,
   serverUrl,

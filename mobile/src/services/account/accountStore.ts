@@ -82,8 +82,11 @@ export function createAccountStore({ session, api, user, ...needs }: Needs): Dev
     async reportCrisis() {
       const raisedAt = session.get(UNREPORTED_CRISIS);
       if (raisedAt === null) return;
-      await inBackground(api.call('POST', '/account/crisis-flag', { raisedAt })).catch(dropIfRefused);
-      if (session.get(UNREPORTED_CRISIS) === raisedAt) session.clear(UNREPORTED_CRISIS).catch(ignore);
+      await inBackground(api.call('POST', '/account/crisis-flag', { raisedAt })).catch(
+        dropIfRefused,
+      );
+      if (session.get(UNREPORTED_CRISIS) === raisedAt)
+        session.clear(UNREPORTED_CRISIS).catch(ignore);
     },
   };
 }

@@ -31,7 +31,8 @@ export function createAuth(surroundings: Surroundings, shared: ValueFile): Auth 
     if (!open) return;
     const { member } = open;
     const expired = open.tokenPair() === null;
-    if (state.status === 'signed-in' && state.member === member && state.expired === expired) return;
+    if (state.status === 'signed-in' && state.member === member && state.expired === expired)
+      return;
     show({ status: 'signed-in', member, expired });
   }
 

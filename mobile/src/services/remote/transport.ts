@@ -38,7 +38,10 @@ export function createTransport(serverUrl: string, timeoutMs = TIMEOUT_MS): Tran
     throw new ApiFailure(
       response && response.status >= 500
         ? { code: 'unavailable', message: 'We can’t connect just now. Please try again soon.' }
-        : { code: 'offline', message: 'You seem to be offline. Check your connection and try again.' },
+        : {
+            code: 'offline',
+            message: 'You seem to be offline. Check your connection and try again.',
+          },
     );
   };
 }

@@ -56,7 +56,7 @@ export function createRecordSync(records: DeviceRecords, api: Api): RecordSync {
   }
 
   async function pullAll(): Promise<void> {
-    for (let hasMore = true; hasMore; ) {
+    for (let hasMore = true; hasMore;) {
       const cursor = records.cursor();
       const query = cursor === null ? '' : `?cursor=${encodeURIComponent(cursor)}`;
       try {

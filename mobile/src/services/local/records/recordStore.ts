@@ -1,4 +1,9 @@
-import type { RecordFields, RecordPage, RecordType, WireRecord } from '@companion/core/model/records';
+import type {
+  RecordFields,
+  RecordPage,
+  RecordType,
+  WireRecord,
+} from '@companion/core/model/records';
 import type { LocalDate } from '@companion/core/model/time';
 
 import type { RecordStore, StoredRecord } from '../../contracts/records';
@@ -104,7 +109,10 @@ export class DeviceRecords implements RecordStore {
 
   moveCursor(from: string | null, to: string | null): void {
     if (from === to) return;
-    this.waitingCursor = { from: this.waitingCursor?.to === from ? this.waitingCursor.from : from, to };
+    this.waitingCursor = {
+      from: this.waitingCursor?.to === from ? this.waitingCursor.from : from,
+      to,
+    };
   }
 
   /** Leaves only what the server does not have. */
