@@ -1,4 +1,5 @@
 import type { UrgeSession } from '../model/records';
+import { SECOND_MS } from '../model/time';
 
 const FREE_LOOK_SEC = 60;
 
@@ -9,7 +10,9 @@ const FREE_LOOK_SEC = 60;
 export function spendsAllowance(
   session: Pick<UrgeSession, 'outcome' | 'durationSec' | 'startedAt' | 'endedAt'>,
 ): boolean {
-  if (session.outcome !== null && session.outcome !== 'abandoned') return true;
-  if (session.endedAt === null) return session.durationSec >= FREE_LOOK_SEC;
-  return Date.parse(session.endedAt) - Date.parse(session.startedAt) >= FREE_LOOK_SEC * 1000;
+  const { outcome, durationSec, startedAt, endedAt } = session;
+  if (outcome !== null && outcome !== 'abandoned') return true;
+  const endedEarly =
+    endedAt !== null && Date.parse(endedAt) - Date.parse(startedAt) < FREE_LOOK_SEC * SECOND_MS;
+  return durationSec >= FREE_LOOK_SEC && !endedEarly;
 }

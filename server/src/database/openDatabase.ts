@@ -36,6 +36,7 @@ export async function openDatabase(
       connectionString: config.databaseUrl,
       max: config.databasePoolSize,
       keepAlive: true,
+      keepAliveInitialDelayMillis: POOL_WAIT_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
     },
   });

@@ -31,14 +31,17 @@ const COLUMNS = 'type, id, sequence, updated_at AS "updatedAt", fields';
  * - The user's row is locked first, as account deletion does, so the two cannot deadlock.
  * - The member's counter stays locked until commit, so their writes become visible in the order of
  *   their sequence numbers and a cursor never passes over one.
+ * - The counter keeps up with the clock, so after a restore from backup new writes still land
+ *   beyond the cursors that phones hold.
  * - The WHERE is core's `supersedes`. It compares the stamp as sent, and stores it clamped to now
  *   but always later than before, so that two edits in one millisecond both count.
  */
 const UPSERT = `
   owner AS (SELECT id FROM users WHERE id = $1 FOR KEY SHARE),
   next AS (
-    INSERT INTO record_sequences AS counter (user_id, latest) SELECT id, 1 FROM owner
-    ON CONFLICT (user_id) DO UPDATE SET latest = counter.latest + 1
+    INSERT INTO record_sequences AS counter (user_id, latest)
+    SELECT id, extract(epoch FROM $6::timestamptz) * 1000000 FROM owner
+    ON CONFLICT (user_id) DO UPDATE SET latest = GREATEST(counter.latest + 1, excluded.latest)
     RETURNING user_id, latest
   ),
   written AS (
