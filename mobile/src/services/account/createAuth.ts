@@ -93,6 +93,7 @@ export function createAuth(surroundings: Surroundings, shared: ValueFile): Auth 
     subscribe: changed.subscribe,
     state: () => state,
     async start() {
+      // First, so that crisis help has its country by the time any screen is drawn.
       await shared.settle().catch(ignore);
       await inTurn(follow).catch(() => {
         if (!open) show({ status: 'unreadable' });

@@ -24,7 +24,7 @@ export function createTokens(
   }
 
   async function refresh(rejected: string): Promise<string> {
-    // Refresh tokens work once, and another tab may have just used this one.
+    // Another tab may have just renewed the pair.
     await session.settle().catch(ignore);
     const { accessToken, refreshToken } = held();
     if (accessToken !== rejected) return accessToken;

@@ -1,5 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/ciphers/utils.js';
 
+import { ignore } from '../support/turns';
 import { DamagedData, KEY_BYTES, NONCE_BYTES, seal, unseal } from './cipher';
 import type { Device } from './device';
 
@@ -68,7 +69,8 @@ export async function openVault(device: Device, id: string): Promise<Vault> {
 
 export async function eraseVault(device: Device, id: string): Promise<void> {
   const folder = folderOf(id);
-  await device.keychain.remove(keyNameOf(id));
+  // A key that will not go opens nothing once the files have.
+  await device.keychain.remove(keyNameOf(id)).catch(ignore);
   await device.entries.remove([folder + FORMAT_FILE]);
   // No new work can start now. Wait out any that has, so that nothing is written afterwards.
   await Promise.all(TOPICS.map((topic) => device.lock(folder + topic, async () => {})));

@@ -7,6 +7,10 @@ export function byKey(entries: Entry[]): Map<string, Entry> {
   return new Map(entries.map((entry) => [keyOf(entry), entry]));
 }
 
+function isSame(a: Bucket, b: Bucket): boolean {
+  return a.size === b.size && [...a].every(([key, entry]) => b.get(key) === entry);
+}
+
 /** The next revision, worked out in memory. Each record is in the head or in its bucket, never both. */
 export class Draft {
   readonly head: Head;
@@ -14,7 +18,7 @@ export class Draft {
   private readonly recent: Map<string, Entry>;
 
   constructor(
-    previous: Head,
+    private readonly previous: Head,
     private readonly readBucket: (bucket: string) => Promise<Bucket>,
   ) {
     this.recent = byKey(previous.entries);
@@ -68,7 +72,14 @@ export class Draft {
         archivedUntil[entry.type] = madeAt(entry);
       }
     }
-    for (const [name, bucket] of this.rewritten) if (bucket.size === 0) delete buckets[name];
+    for (const [name, bucket] of this.rewritten) {
+      const revision = this.previous.buckets[name];
+      if (bucket.size === 0) delete buckets[name];
+      else if (revision !== undefined && isSame(bucket, await this.readBucket(name))) {
+        buckets[name] = revision;
+        this.rewritten.delete(name);
+      }
+    }
     this.head.entries = this.recentEntries();
   }
 
