@@ -1,4 +1,4 @@
-import { CabinSketch_700Bold } from '@expo-google-fonts/cabin-sketch/700Bold';
+import { CabinSketch_400Regular } from '@expo-google-fonts/cabin-sketch/400Regular';
 import { Sniglet_400Regular } from '@expo-google-fonts/sniglet/400Regular';
 import { useFonts } from 'expo-font';
 
@@ -8,7 +8,7 @@ import { FONTS } from '@/design-system/type';
 export function useAppFonts(): boolean {
   const [loaded, error] = useFonts({
     [FONTS.body]: Sniglet_400Regular,
-    [FONTS.sketch]: CabinSketch_700Bold,
+    [FONTS.sketch]: CabinSketch_400Regular,
   });
   return loaded || error !== null;
 }

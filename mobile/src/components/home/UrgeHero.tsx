@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Shoreline } from '@/components/illustrations/Shoreline';
+import { Button } from '@/components/ui/Button';
+import { Heading, Text } from '@/components/ui/Text';
+
+export function UrgeHero({ running }: { running: boolean }): ReactElement {
+  return (
+    <View className="gap-4 overflow-hidden rounded-hero bg-hero p-5 pb-7">
+      <View className="absolute inset-x-0 bottom-0">
+        <Shoreline height={112} />
+      </View>
+      <View className="gap-1 pb-6">
+        <Heading variant="title" tone="onChrome">
+          {running ? 'Your session is still going' : 'Having a hard moment?'}
+        </Heading>
+        <Text tone="onChromeMuted">
+          {running
+            ? 'Pick it up where you left it.'
+            : 'We can get through the next few minutes together.'}
+        </Text>
+      </View>
+      <Button
+        large
+        label={running ? 'Back to your session' : 'I have an urge'}
+        onPress={() => router.navigate(running ? '/urge/session' : '/urge')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
+import { notifyFailure } from '@/lib/notify';
+import { services } from '@/services';
+
+import { useAuthState } from './useAuthState';
+
+/** Someone in the middle of an urge, or reading crisis help, is not sent to Welcome until after. */
+const UNINTERRUPTED = /^\/(urge|reflection|help)/;
+
+export function useExpiredSignIn(): void {
+  const state = useAuthState();
+  const pathname = usePathname();
+  const due = state.status === 'signed-in' && state.expired && !UNINTERRUPTED.test(pathname);
+  useEffect(() => {
+    if (due) services.auth.closeExpired().catch(notifyFailure);
+  }, [due]);
+}

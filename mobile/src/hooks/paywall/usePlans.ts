@@ -1,0 +1,44 @@
+import type { Plan } from '@companion/core/model/account';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useMember } from '@/context/MemberContext';
+import { describeFailure } from '@/lib/notify';
+import { services } from '@/services';
+import type { PurchaseOutcome } from '@/services/contracts/billing';
+
+const OUTCOME_MESSAGES: Record<PurchaseOutcome, string | null> = {
+  purchased: null,
+  cancelled: 'The purchase was cancelled. Nothing has changed.',
+  pending: 'The store is waiting for approval. Everything unlocks once it comes through.',
+  'nothing-to-restore': 'We found no earlier purchase to restore.',
+};
+
+interface Plans {
+  plans: UseQueryResult<Plan[]>;
+  busy: boolean;
+  /** Why the last attempt changed nothing. */
+  message: string | null;
+  purchase: (productId: string) => void;
+  restore: () => void;
+}
+
+export function usePlans(onUnlocked: () => void): Plans {
+  const member = useMember();
+  const billing = useMemo(() => services.billingFor(member), [member]);
+  const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const attempt = useMutation({ mutationFn: (run: () => Promise<PurchaseOutcome>) => run() });
+  const start = (run: () => Promise<PurchaseOutcome>): void =>
+    attempt.mutate(run, { onSuccess: (outcome) => outcome === 'purchased' && onUnlocked() });
+  return {
+    plans,
+    busy: attempt.isPending,
+    message: attempt.error
+      ? describeFailure(attempt.error)
+      : attempt.data
+        ? OUTCOME_MESSAGES[attempt.data]
+        : null,
+    purchase: (productId) => start(() => billing.purchase(productId)),
+    restore: () => start(() => billing.restore()),
+  };
+}
