@@ -1,0 +1,3 @@
+import { expoExport } from './expoExport';
+
+expoExport(['ios', 'android'], '.expo/phones');
