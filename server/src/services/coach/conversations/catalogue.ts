@@ -1,0 +1,27 @@
+import { BINGEING } from './bingeing';
+import { BODY } from './body';
+import { BOUNDARIES } from './boundaries';
+import { DISCLOSURES } from './disclosures';
+import { FEELINGS } from './feelings';
+import { PEOPLE } from './people';
+import { PROGRESS } from './progress';
+import { PURGING } from './purging';
+import { RESTRICTING } from './restricting';
+import type { Situation } from './script';
+import { SMALL_TALK } from './smallTalk';
+import { TOOL_SESSIONS } from './toolSessions';
+
+/** Between situations of equal rank, the earlier one is answered. */
+export const SITUATIONS: readonly Situation[] = [
+  ...DISCLOSURES,
+  ...BOUNDARIES,
+  ...PURGING,
+  ...BINGEING,
+  ...RESTRICTING,
+  ...PEOPLE,
+  ...BODY,
+  ...FEELINGS,
+  ...PROGRESS,
+  ...TOOL_SESSIONS,
+  ...SMALL_TALK,
+];
