@@ -1,17 +1,27 @@
 import { findPassages } from '@companion/core/content/lessons/search';
+import { SECOND_MS } from '@companion/core/model/time';
+import { checkReply } from '@companion/core/safety/checkReply';
+import { createChatClient, type ModelSettings } from '../model/chatClient';
 import { createBuiltInCoach } from './builtIn/builtInCoach';
 import type { Coach } from './coach';
-
-export interface ModelSettings {
-  url: string;
-  name: string;
-  key?: string;
-}
+import { createModelCoach, type ModelTrouble } from './withModel/modelCoach';
 
 export interface CoachOptions {
-  onTrouble?: (trouble: { call: 'screen' | 'reply'; reason: string }) => void;
+  onTrouble?: (trouble: ModelTrouble) => void;
+  now?: () => number;
+  /** The default leaves time to store and deliver a reply before the phone gives up at 30 s. */
+  budgetMs?: number;
 }
 
-export function createCoach(_model: ModelSettings | null, _options: CoachOptions = {}): Coach {
-  return createBuiltInCoach({ findLesson: (question) => findPassages(question, 3), now: Date.now });
+const PASSAGES = 3;
+
+/** The model coach when a model service is set, and otherwise the built-in one. */
+export function createCoach(
+  model: ModelSettings | null | undefined,
+  { onTrouble = () => {}, now = () => Date.now(), budgetMs = 20 * SECOND_MS }: CoachOptions = {},
+): Coach {
+  const builtIn = { findLesson: (question: string) => findPassages(question, PASSAGES), now };
+  return model
+    ? createModelCoach({ ...builtIn, ask: createChatClient(model), checkReply, onTrouble, budgetMs })
+    : createBuiltInCoach(builtIn);
 }

@@ -1,29 +1,26 @@
 import type { RiskKind } from '@companion/core/model/risk';
 import type { CoachRequest } from '../coach';
-import { STAYING_WITH_CRISIS } from '../conversations/crisis';
+import { CRISIS_TURNS, STAYING_WITH_CRISIS } from '../conversations/crisis';
 import { ANY_TOPIC, NOT_FOLLOWED, NOT_UNDERSTOOD } from '../conversations/repair';
 import { RANK, type Next, type Situation, type Step } from '../conversations/script';
 import type { CoachMemory } from '../memory';
-import { fromLessons, type LessonFinder } from './fromLessons';
+import { explainWithLesson, quoteLesson, type LessonFinder } from './fromLessons';
 import { takeLine } from './lines';
 import { normalise } from './normalise';
 import { isFresh } from './speak';
 import { SITUATION_BY_ID, STEPS } from './steps';
-import { answerIn, asksToLearn, asksWhy, isRisk, situationIn } from './understand';
+import { answerIn, asksToLearn, asksWhy, isBareWhy, isRisk, situationIn } from './understand';
 
 /** What to do next. `fixed` marks a reply too delicate to leave to a model. */
 export type Move =
   | { risk: RiskKind }
-  | { step: Step; lead?: string; topic?: Situation; fixed?: boolean; understood?: false };
+  | { step: Step; lead?: string; topic?: Situation; fixed?: boolean };
 
 export interface Scene {
   request: CoachRequest;
   memory: CoachMemory;
   findLesson: LessonFinder;
 }
-
-/** For this many turns after a crisis reply, idle or unclear messages lead back to safety. */
-export const CRISIS_TURNS = 5;
 
 function suits({ when }: Step, { localHour, patterns, goals }: CoachRequest): boolean {
   if (when === 'night') return localHour >= 23 || localHour < 5;
@@ -60,18 +57,17 @@ function follow(next: Next, scene: Scene): Move {
     return { step: (spent ? moreOn(topic, scene) : undefined) ?? next };
   }
   const situation = SITUATION_BY_ID.get(next.situation);
-  return situation ? raise(situation, scene) : { step: NOT_UNDERSTOOD, understood: false };
+  return situation ? raise(situation, scene) : { step: NOT_UNDERSTOOD };
 }
 
 function explain(text: string, raised: Situation | undefined, scene: Scene): Move | undefined {
   const { request, memory, findLesson } = scene;
   const named = raised && !raised.aside ? raised : undefined;
   const topic = named ?? SITUATION_BY_ID.get(memory.topic);
-  const step = fromLessons(
-    { question: request.text, why: asksWhy(text) ? topic?.why : undefined, named: !!named },
-    memory,
-    findLesson,
-  );
+  const own = () => explainWithLesson(asksWhy(text) ? topic?.why : undefined, memory, findLesson);
+  const quoted = () => quoteLesson(request.text, memory, findLesson);
+  // "Why does this happen?" has no words to search by, and is about the topic in hand.
+  const step = named || isBareWhy(text) ? (own() ?? quoted()) : (quoted() ?? own());
   return step && { step, topic };
 }
 
@@ -115,6 +111,6 @@ export function decide(scene: Scene): Move {
   if (more && gravely) return { step: more, fixed: true };
   if (more && raised?.leads) return { step: more, lead: takeLine(raised.leads, memory) };
   if (raised) return raise(raised, scene);
-  if (more) return { step: more, lead: takeLine(NOT_FOLLOWED, memory), understood: false };
-  return { step: NOT_UNDERSTOOD, understood: false };
+  if (more) return { step: more, lead: takeLine(NOT_FOLLOWED, memory) };
+  return { step: NOT_UNDERSTOOD };
 }

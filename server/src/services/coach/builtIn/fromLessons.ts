@@ -1,3 +1,4 @@
+import type { CoachAction } from '@companion/core/model/coachReply';
 import type { Step } from '../conversations/script';
 import type { CoachMemory } from '../memory';
 import { isUnsaid } from './lines';
@@ -11,23 +12,19 @@ export interface LessonPassage {
 /** The passages that bear on a question, best first. */
 export type LessonFinder = (question: string) => LessonPassage[];
 
-interface Question {
-  question: string;
-  /** The topic's own explanation, when the member asked why. */
-  why: string | undefined;
-  /** Whether the question itself names a situation. */
-  named: boolean;
+export function lessonAction({ lessonId, title }: LessonPassage): CoachAction {
+  return { type: 'lesson', lessonId, title };
 }
 
-/** Explains something, with a chip that opens the lesson on it. */
-export function fromLessons(
-  { question, why }: Question,
-  memory: CoachMemory,
-  findLesson: LessonFinder,
-): Step | undefined {
-  if (why && isUnsaid(why, memory)) return { say: why };
+/** Answers a question in a lesson's own words. */
+export function quoteLesson(question: string, memory: CoachMemory, findLesson: LessonFinder): Step | undefined {
   const passage = findLesson(question).find(({ text }) => isUnsaid(text, memory));
-  if (!passage) return undefined;
-  const { lessonId, title, text } = passage;
-  return { say: text, action: { type: 'lesson', lessonId, title } };
+  return passage && { say: passage.text, action: lessonAction(passage) };
+}
+
+/** Gives a situation's own explanation, with the lesson that is closest to it. */
+export function explainWithLesson(why: string | undefined, memory: CoachMemory, findLesson: LessonFinder): Step | undefined {
+  if (!why || !isUnsaid(why, memory)) return undefined;
+  const [passage] = findLesson(why);
+  return { say: why, action: passage && lessonAction(passage) };
 }

@@ -86,3 +86,7 @@ export function asksWhy(text: string): boolean {
 export function asksToLearn(text: string): boolean {
   return asksWhy(text) || ASKS_ABOUT.test(text);
 }
+
+export function isBareWhy(text: string): boolean {
+  return /(?:why|how come)(?: (?:do|does|is|am|i|it|this|that|like|happen|happening|keep|doing|to|me|though|not|can|just|stop|always))*$/.test(text);
+}

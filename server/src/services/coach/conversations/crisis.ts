@@ -1,6 +1,9 @@
 import type { RiskKind } from '@companion/core/model/risk';
 import { CRISIS_HELP, type Answer, type Step } from './script';
 
+/** For this many turns after a crisis reply, idle or unclear messages lead back to safety. */
+export const CRISIS_TURNS = 5;
+
 const REACHED_OUT = [
   'i (?:have |just |am )?(?:called|rang|phoned|texted|messaged|calling|texting|ringing)',
   'i will (?:call|ring|text|phone)|on (?:the|their|her|his) way',

@@ -56,7 +56,7 @@ const SUICIDE_ANSWERS: Answer[] = [
   },
 ];
 
-const ASK_SUICIDE_AGAIN: Step = {
+export const ASK_SUICIDE_AGAIN: Step = {
   say: [
     "I couldn't tell from that, and it matters too much to guess. Are you having thoughts of suicide? Any answer is all right here.",
     "I'm still not sure how safe you are, so please know that Get help now lists people you can talk to. Are you having any thoughts of suicide?",

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+// Written from the documented behaviour of llama.cpp, Ollama and vLLM. It runs no model.
+
+export const completion = (content, finishReason = 'stop', extra = {}) => ({
+  body: {
+    id: 'chatcmpl-1',
+    object: 'chat.completion',
+    choices: [
+      { index: 0, finish_reason: finishReason, message: { role: 'assistant', content, ...extra } },
+    ],
+  },
+});
+export const says = (value) => completion(JSON.stringify(value));
+export const fails = (status, headers = {}) => ({
+  status,
+  headers,
+  body: { error: { code: status, message: 'Loading model', type: 'unavailable_error' } },
+});
+export const HANGS = { hang: true };
+export const STALLS_MID_BODY = { stall: true };
+export const DROPS = { drop: true };
+
+/** `plan` lists the responses for each schema name. The last of a list repeats. */
+export async function startMockModel(plan) {
+  const requests = [];
+  const server = createServer(async (request, response) => {
+    const body = await json(request).catch(() => null);
+    if (!body) return;
+    const name = body.response_format.json_schema.name;
+    const earlier = requests.filter((seen) => seen.name === name).length;
+    requests.push({ name, body, path: request.url, headers: request.headers });
+    const step = plan[name][earlier] ?? plan[name].at(-1);
+    if (step.hang) return;
+    if (step.drop) return void request.socket.destroy();
+    response.writeHead(step.status ?? 200, { 'content-type': 'application/json', ...step.headers });
+    if (step.stall) return void response.write('{"choices":');
+    response.end(typeof step.body === 'string' ? step.body : JSON.stringify(step.body));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}/v1`,
+    requests,
+    async close() {
+      server.closeAllConnections();
+      await once(server.close(), 'close');
+    },
+  };
+}
