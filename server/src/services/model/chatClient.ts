@@ -72,7 +72,10 @@ function readCompletion(body: string): Record<string, unknown> {
 function refusal({ status, headers }: Response): ModelError {
   const passing = status === 429 || status >= 500;
   const waitMs = (Number(headers.get('retry-after')) || 0) * 1000;
-  return new ModelError(`status ${status}`, passing && waitMs <= LONGEST_PAUSE_MS ? waitMs : undefined);
+  return new ModelError(
+    `status ${status}`,
+    passing && waitMs <= LONGEST_PAUSE_MS ? waitMs : undefined,
+  );
 }
 
 /** A client for the chat protocol that llama.cpp, Ollama and vLLM share. */
@@ -84,7 +87,10 @@ export function createChatClient({ url, name, key }: ModelSettings): AskModel {
         // A conversation goes to the configured address and nowhere else.
         redirect: 'manual',
         signal,
-        headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
+        headers: {
+          'content-type': 'application/json',
+          ...(key && { authorization: `Bearer ${key}` }),
+        },
         body: JSON.stringify({
           model: name,
           messages,

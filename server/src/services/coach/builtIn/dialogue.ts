@@ -13,8 +13,7 @@ import { answerIn, asksToLearn, asksWhy, isBareWhy, isRisk, situationIn } from '
 
 /** What to do next. `fixed` marks a reply too delicate to leave to a model. */
 export type Move =
-  | { risk: RiskKind }
-  | { step: Step; lead?: string; topic?: Situation; fixed?: boolean };
+  { risk: RiskKind } | { step: Step; lead?: string; topic?: Situation; fixed?: boolean };
 
 export interface Scene {
   request: CoachRequest;

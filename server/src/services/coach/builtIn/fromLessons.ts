@@ -17,13 +17,21 @@ export function lessonAction({ lessonId, title }: LessonPassage): CoachAction {
 }
 
 /** Answers a question in a lesson's own words. */
-export function quoteLesson(question: string, memory: CoachMemory, findLesson: LessonFinder): Step | undefined {
+export function quoteLesson(
+  question: string,
+  memory: CoachMemory,
+  findLesson: LessonFinder,
+): Step | undefined {
   const passage = findLesson(question).find(({ text }) => isUnsaid(text, memory));
   return passage && { say: passage.text, action: lessonAction(passage) };
 }
 
 /** Gives a situation's own explanation, with the lesson that is closest to it. */
-export function explainWithLesson(why: string | undefined, memory: CoachMemory, findLesson: LessonFinder): Step | undefined {
+export function explainWithLesson(
+  why: string | undefined,
+  memory: CoachMemory,
+  findLesson: LessonFinder,
+): Step | undefined {
   if (!why || !isUnsaid(why, memory)) return undefined;
   const [passage] = findLesson(why);
   return { say: why, action: passage && lessonAction(passage) };

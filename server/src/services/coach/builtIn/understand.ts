@@ -88,5 +88,7 @@ export function asksToLearn(text: string): boolean {
 }
 
 export function isBareWhy(text: string): boolean {
-  return /(?:why|how come)(?: (?:do|does|is|am|i|it|this|that|like|happen|happening|keep|doing|to|me|though|not|can|just|stop|always))*$/.test(text);
+  return /(?:why|how come)(?: (?:do|does|is|am|i|it|this|that|like|happen|happening|keep|doing|to|me|though|not|can|just|stop|always))*$/.test(
+    text,
+  );
 }

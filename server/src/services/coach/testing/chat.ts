@@ -1,11 +1,16 @@
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
+import type { Coach, CoachAnswer, CoachRequest, CoachTurn } from '../coach';
 import { createCoach } from '../createCoach';
 import { crisisReply } from '../crisisReply';
 
 /** One member's conversation, screened first as the socket does it. */
-export function startChat({ coach = createCoach(null), memory = null, ...member } = {}) {
-  const history = [];
-  return async function send(text) {
+export function startChat({
+  coach = createCoach(null),
+  memory = null,
+  ...member
+}: Partial<CoachRequest> & { coach?: Coach } = {}) {
+  const history: CoachTurn[] = [];
+  return async function send(text: string): Promise<CoachAnswer> {
     const verdict = screenForRisk(text);
     const answer = verdict.flagged
       ? crisisReply(verdict.kind, memory)
@@ -26,7 +31,7 @@ export function startChat({ coach = createCoach(null), memory = null, ...member 
 }
 
 /** The answer to the last of these messages. */
-export async function lastAnswer(...messages) {
+export async function lastAnswer(...messages: string[]) {
   const send = startChat();
   let answer;
   for (const text of messages) answer = await send(text);

@@ -64,15 +64,23 @@ const GOAL_WORDS: Record<Goal, string> = {
 };
 
 /** Holds only our own words: nothing that a member typed reaches the system prompt. */
-function systemPrompt({ request: { patterns, goals, localHour }, memory, passages }: Briefing): string {
+function systemPrompt({
+  request: { patterns, goals, localHour },
+  memory,
+  passages,
+}: Briefing): string {
   return [
     METHOD,
-    patterns.length > 0 && `They struggle with ${patterns.map((one) => PATTERN_WORDS[one]).join(', ')}.`,
+    patterns.length > 0 &&
+      `They struggle with ${patterns.map((one) => PATTERN_WORDS[one]).join(', ')}.`,
     goals.length > 0 && `They want to ${goals.map((one) => GOAL_WORDS[one]).join(', ')}.`,
     `It is about ${localHour}:00 where they are.`,
     memory.crisis &&
       `Within the last day they were shown crisis help (${memory.crisis.kind}). Keep their safety in view.`,
-    ...passages.map(({ title, text }) => `From the lesson "${title}", if relevant: ${text.slice(0, PASSAGE_CHARS)}`),
+    ...passages.map(
+      ({ title, text }) =>
+        `From the lesson "${title}", if relevant: ${text.slice(0, PASSAGE_CHARS)}`,
+    ),
   ]
     .filter(Boolean)
     .join('\n');
@@ -101,7 +109,10 @@ export async function draftWithModel(
 ): Promise<Draft> {
   const { reply, suggestions, tool } = await ask(
     {
-      messages: [{ role: 'system', content: systemPrompt(briefing) }, ...alternatingTurns(briefing.request)],
+      messages: [
+        { role: 'system', content: systemPrompt(briefing) },
+        ...alternatingTurns(briefing.request),
+      ],
       format: FORMAT,
       maxTokens: 500,
       temperature: 0.6,
@@ -112,7 +123,10 @@ export async function draftWithModel(
   if (!/\p{L}/u.test(reply)) throw new ModelError('empty');
   return {
     text: reply.trim(),
-    suggestions: [...new Set(Array.isArray(suggestions) ? suggestions.filter(isChip) : [])].slice(0, SUGGESTIONS),
+    suggestions: [...new Set(Array.isArray(suggestions) ? suggestions.filter(isChip) : [])].slice(
+      0,
+      SUGGESTIONS,
+    ),
     urgeType: URGE_TYPES.find((urgeType) => urgeType === tool),
   };
 }

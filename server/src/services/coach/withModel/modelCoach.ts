@@ -31,7 +31,8 @@ export interface ModelCoachOptions extends BuiltInOptions {
 const PASSAGES_IN_PROMPT = 2;
 /** A reply has no honest use for a figure, a phone number, a link, markup or a control code. */
 const NEVER_IN_A_REPLY = /\d{2}|\d[\s.-]\d|https?:|www\.|[<>{}]|[^\P{Cc}\n]/u;
-const ASKS_ABOUT_SUICIDE = /(?:suicid|(?:end|ending|take|taking) your (?:own )?life|kill(?:ing)? yourself)[^.!?]*\?/i;
+const ASKS_ABOUT_SUICIDE =
+  /(?:suicid|(?:end|ending|take|taking) your (?:own )?life|kill(?:ing)? yourself)[^.!?]*\?/i;
 
 function isFitToShow(draft: Draft, { history }: CoachRequest, options: ModelCoachOptions): boolean {
   const saidBefore = history.some(({ role, text }) => role === 'coach' && text === draft.text);
@@ -43,12 +44,18 @@ function isFitToShow(draft: Draft, { history }: CoachRequest, options: ModelCoac
   );
 }
 
-function actionFor(draft: Draft, { request, passages: [passage] }: Briefing, scripted: ScriptedTurn): CoachAction | undefined {
+function actionFor(
+  draft: Draft,
+  { request, passages: [passage] }: Briefing,
+  scripted: ScriptedTurn,
+): CoachAction | undefined {
   if (passage && asksToLearn(normalise(request.text))) return lessonAction(passage);
   if (!draft.urgeType) return undefined;
   // The type decides which tools are offered, and delay must never be offered for restriction.
   const { action } = scripted.answer;
-  return action?.type === 'urge-tool' && action.urgeType === 'restrict' ? action : urgeTool(draft.urgeType);
+  return action?.type === 'urge-tool' && action.urgeType === 'restrict'
+    ? action
+    : urgeTool(draft.urgeType);
 }
 
 function fromDraft(draft: Draft, briefing: Briefing, scripted: ScriptedTurn): CoachAnswer {
@@ -94,7 +101,9 @@ export function createModelCoach(options: ModelCoachOptions): Coach {
     try {
       request.signal?.throwIfAborted();
       const screening = screenWithModel(ask, request, calls.signal).catch(noting('screen'));
-      const drafting = scripted.fixed ? null : draftWithModel(ask, briefing, calls.signal).catch(noting('reply'));
+      const drafting = scripted.fixed
+        ? null
+        : draftWithModel(ask, briefing, calls.signal).catch(noting('reply'));
       const verdict = await screening;
       if (verdict?.flagged) return crisisReply(verdict.kind, request.memory, now());
 

@@ -15,7 +15,7 @@ export function recentTurns(history: readonly CoachTurn[]): CoachTurn[] {
   let room = HISTORY_CHARS;
   for (const { role, text } of history.slice(-HISTORY_TURNS).reverse()) {
     // The end of a turn holds the question that the next one answers.
-    const end = asPlainText([...text].slice(-TURN_CHARS).join(""));
+    const end = asPlainText([...text].slice(-TURN_CHARS).join(''));
     room -= end.length;
     if (room < 0) break;
     kept.unshift({ role, text: end });

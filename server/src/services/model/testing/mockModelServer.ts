@@ -1,10 +1,23 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 // Written from the documented behaviour of llama.cpp, Ollama and vLLM. It runs no model.
 
-export const completion = (content, finishReason = 'stop', extra = {}) => ({
+interface Reaction {
+  status?: number;
+  headers?: Record<string, string>;
+  body?: unknown;
+  hang?: boolean;
+  stall?: boolean;
+  drop?: boolean;
+}
+interface Asked {
+  response_format: { json_schema: { name: string } };
+}
+
+export const completion = (content: string | null, finishReason = 'stop', extra = {}) => ({
   body: {
     id: 'chatcmpl-1',
     object: 'chat.completion',
@@ -13,8 +26,8 @@ export const completion = (content, finishReason = 'stop', extra = {}) => ({
     ],
   },
 });
-export const says = (value) => completion(JSON.stringify(value));
-export const fails = (status, headers = {}) => ({
+export const says = (value: unknown) => completion(JSON.stringify(value));
+export const fails = (status: number, headers = {}) => ({
   status,
   headers,
   body: { error: { code: status, message: 'Loading model', type: 'unavailable_error' } },
@@ -24,15 +37,15 @@ export const STALLS_MID_BODY = { stall: true };
 export const DROPS = { drop: true };
 
 /** `plan` lists the responses for each schema name. The last of a list repeats. */
-export async function startMockModel(plan) {
-  const requests = [];
+export async function startMockModel(plan: Record<string, Reaction[]>) {
+  const requests: { name: string; body: Asked; path?: string; headers: object }[] = [];
   const server = createServer(async (request, response) => {
-    const body = await json(request).catch(() => null);
+    const body = (await json(request).catch(() => null)) as Asked | null;
     if (!body) return;
     const name = body.response_format.json_schema.name;
     const earlier = requests.filter((seen) => seen.name === name).length;
     requests.push({ name, body, path: request.url, headers: request.headers });
-    const step = plan[name][earlier] ?? plan[name].at(-1);
+    const step: Reaction = plan[name]?.[earlier] ?? plan[name]?.at(-1) ?? fails(404);
     if (step.hang) return;
     if (step.drop) return void request.socket.destroy();
     response.writeHead(step.status ?? 200, { 'content-type': 'application/json', ...step.headers });
@@ -41,7 +54,7 @@ export async function startMockModel(plan) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${server.address().port}/v1`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
     requests,
     async close() {
       server.closeAllConnections();
