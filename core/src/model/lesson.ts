@@ -9,6 +9,8 @@ export interface LessonCard {
   picture: Picture;
   /** The card names warning signs, so it offers "Get help now". */
   offersHelp?: true;
+  /** Questions that the card answers when read alone. The coach quotes only such cards. */
+  answers?: readonly string[];
 }
 
 export interface CheckOption {

@@ -24,7 +24,7 @@ export const catchTheFirstLink: Lesson = {
     {
       heading: 'A ball at the top of a hill',
       paragraphs: [
-        'At the top, you can stop a ball with one finger. At the bottom it could knock you over. You are just as strong in both places.',
+        'At the top of a hill, you can stop a ball with one finger. At the bottom it could knock you over. You are just as strong in both places.',
         'Early links tend to be dull little acts with hardly any feeling in them. That makes them easy to miss, and easier to change. A very small hospital trial tried working on such cues with people who had anorexia. Their routines loosened more than with supportive therapy. We are borrowing the idea for other patterns too.',
       ],
       picture: {
@@ -36,6 +36,7 @@ export const catchTheFirstLink: Lesson = {
         ],
         alt: 'A sketch: as a routine runs, its pull rises and the room to choose falls.',
       },
+      answers: ['How do I break a habit?', 'Why can’t I stop once I start?'],
     },
     {
       heading: 'Try it on Lena’s evening',

@@ -21,6 +21,7 @@ export const ifThen: Lesson = {
         highlight: 1,
         alt: 'If this happens, then I do that, because it is already decided.',
       },
+      answers: ['What is an if-then plan?', 'Why don’t I follow through?'],
     },
     {
       heading: 'Three drafts',
@@ -42,6 +43,7 @@ export const ifThen: Lesson = {
         'An eating problem loves a rule, and will gladly write these for you. “If I have pudding, then I’ll skip breakfast” has the right shape and does harm.',
         'So check your “then”. It should add something, such as food, company, rest or a tool. If it bans a food or makes you pay for one, cross it out.',
         'When you have one you like, picture it once from start to finish. One plan is plenty for this week. If it doesn’t happen, make the action smaller and try again.',
+        'Give the plan what it needs, too. If it involves ringing Jo, tell Jo. If it involves a snack, put one in the drawer today, so that the moment finds everything ready.',
       ],
       picture: {
         kind: 'tiles',
@@ -95,5 +97,5 @@ export const ifThen: Lesson = {
   },
   sources: ['gollwitzer-2006'],
   evidence:
-    'Strong for everyday goals, across many studies. That review was not about eating disorders.',
+    'Good for everyday goals, across many studies. That review was not about eating disorders.',
 };

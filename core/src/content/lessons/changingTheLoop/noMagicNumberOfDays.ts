@@ -11,8 +11,8 @@ export const noMagicNumberOfDays: Lesson = {
     {
       heading: 'True or false: three weeks makes a habit',
       paragraphs: [
-        'You have probably heard it. It is a neat idea, and it has a sting. When week four comes and breakfast is still a struggle, you assume the fault is yours.',
-        'One study followed volunteers as they built a simple daily habit. The time it took varied hugely. Some got there in weeks, and for others it was reckoned to take many months.',
+        'You have probably heard that a habit takes three weeks. It is a neat idea, and it has a sting. When week four comes and breakfast is still a struggle, you assume the fault is yours.',
+        'The idea is false. One study followed volunteers as they built a simple daily habit. The time it took varied hugely. Some got there in weeks, and for others it was reckoned to take many months.',
         'Those were everyday habits, in a study that had nothing to do with eating disorders. If yours involves facing a fear, there is even less reason to expect a deadline.',
       ],
       picture: {
@@ -24,13 +24,14 @@ export const noMagicNumberOfDays: Lesson = {
         ],
         alt: 'Two lines reach the same height. One gets there soon, and the other much later.',
       },
+      answers: ['How long does it take to change a habit?', 'Does a habit take 21 days?'],
     },
     {
       heading: 'True or false: miss a day and you start again',
       paragraphs: [
         'False as well. In the same study, one missed day made little difference to how the habit grew.',
         'Think of a footpath across a field. It is made by all the times someone has walked it. If nobody comes on Thursday, the grass doesn’t spring back overnight.',
-        'That is why this app doesn’t count days since you last binged, purged or restricted. A count that drops to zero would be telling you something untrue.',
+        'That is why this app doesn’t count days since you last binged, purged or restricted. A hard day takes nothing away from the practice you have done.',
       ],
       picture: {
         kind: 'trail',

@@ -24,9 +24,9 @@ export const oldUrgesInNewPlaces: Lesson = {
     {
       heading: 'Both lessons are still there',
       paragraphs: [
-        'Research on learning, done in animals, offers another reading. When a new response is learned, the old one isn’t wiped out. The new one is stored beside it.',
+        'Research on learning, done in animals, helps explain why old urges return. When a new response is learned, the old one isn’t wiped out. The new one is stored beside it.',
         'Which one shows up depends partly on the setting. The old response can come back in a different place, or just after time has gone by.',
-        'Yasmin did all her practice in her own flat. In this house, she has only ever done it the old way.',
+        'So a returning urge may only mean that your new skill hasn’t had much practice here yet.',
       ],
       picture: {
         kind: 'fork',
@@ -43,10 +43,17 @@ export const oldUrgesInNewPlaces: Lesson = {
         ],
         alt: 'From one cue run two paths, the old and the new. Both are still there.',
       },
+      answers: [
+        'Why did my urges come back?',
+        'Why are urges worse on holiday?',
+        'Why is it worse at my parents’ house?',
+        'Why did I relapse after doing well?',
+      ],
     },
     {
       heading: 'Show the skill around',
       paragraphs: [
+        'Yasmin did all her practice in her own flat. In this house, she has only ever done it the old way.',
         'She doesn’t have to learn it all again. She needs to do here what she already knows how to do there. So she puts on the same playlist she uses at home, goes downstairs, and sits with her dad through a quiz show.',
         'It is clumsy, and harder than it has been for weeks. It is also the first time this house has seen her do it.',
       ],
@@ -62,6 +69,7 @@ export const oldUrgesInNewPlaces: Lesson = {
       paragraphs: [
         'Is there a trip, a move or a new job coming up? Expect an old urge to call in, and it will be less of a shock. Work out your eating times for the new place. Bring one small thing that you link with coping.',
         'You can also practise ahead. If you always use your tools in the bedroom, try one on a bus or a park bench.',
+        'And if the old response wins one night, carry on from the next meal.',
       ],
       picture: {
         kind: 'scene',

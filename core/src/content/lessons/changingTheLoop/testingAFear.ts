@@ -11,7 +11,7 @@ export const testingAFear: Lesson = {
     {
       heading: 'Before you begin',
       paragraphs: [
-        'This one is for when you are eating fairly regularly. If you’re still missing many meals, or purging often, start there and ask for help with it. If you have a care team, plan this with them. Leave out anything you are allergic to or avoid on medical advice.',
+        'Testing a feared food is for when you are eating fairly regularly. If you’re still missing many meals, or purging often, start there and ask for help with it. If you have a care team, plan this with them. Leave out anything you are allergic to or avoid on medical advice.',
         'The method is borrowed from anxiety treatment. A small hospital trial in anorexia found a modest benefit, with a therapist on hand.',
       ],
       picture: {
@@ -20,6 +20,7 @@ export const testingAFear: Lesson = {
         pillars: ['Regular meals', 'Someone with you', 'A small step'],
         alt: 'Testing a fear rests on regular meals, someone with you and a small step.',
       },
+      answers: ['How do I face fear foods?', 'What is exposure?'],
     },
     {
       heading: 'Pick a low rung',

@@ -23,6 +23,7 @@ export const aRhythmForTheDay: Lesson = {
         ],
         alt: 'A sketch of two days. Deciding as you go swings up and down. Set times make small, even ripples.',
       },
+      answers: ['Why plan meals?', 'Why eat at set times?'],
     },
     {
       heading: 'Build tomorrow',

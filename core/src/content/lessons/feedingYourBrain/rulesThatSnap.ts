@@ -21,6 +21,11 @@ export const rulesThatSnap: Lesson = {
         highlight: 0,
         alt: 'A rigid rule meets ordinary eating, which brings the thought “I’ve blown it”, and then a binge or making up for it.',
       },
+      answers: [
+        'Why does one bite turn into a binge?',
+        'Why do I feel I’ve ruined the day?',
+        'What is all or nothing thinking?',
+      ],
     },
     {
       heading: 'How to spot one',
@@ -37,11 +42,12 @@ export const rulesThatSnap: Lesson = {
         ],
         alt: 'A rule says never and must, and breaking it is a crisis. A preference says usually, and bends.',
       },
+      answers: ['What is a food rule?', 'Why are food rules a problem?'],
     },
     {
       heading: '“But I’m addicted to it”',
       paragraphs: [
-        'It can feel exactly like that. Yet the evidence for sugar addiction in people is slight. In animal studies, eating that looks like addiction depends on the food being given, taken away, then given again.',
+        'A craving can feel just like an addiction. Yet the evidence for sugar addiction in people is slight. In animal studies, eating that looks like addiction depends on the food being given, taken away, then given again.',
         'Animals aren’t people, but you may know that on-off pattern. A food that is forbidden can become more compelling. Going without meals seems to raise the risk of a binge as well.',
       ],
       picture: {
@@ -49,6 +55,13 @@ export const rulesThatSnap: Lesson = {
         links: ['Ban the food', 'Think of it more', 'Eat it in a rush', 'Feel alarmed'],
         alt: 'A loop: ban a food, think of it more, eat it in a rush, feel alarmed and ban it again.',
       },
+      answers: [
+        'Am I addicted to sugar?',
+        'Is food addiction real?',
+        'Why do I crave sugar?',
+        'Why do I crave forbidden foods?',
+        'Should I cut out trigger foods?',
+      ],
     },
     {
       heading: 'Put some bend in it',

@@ -13,7 +13,7 @@ export const theNextMeal: Lesson = {
       paragraphs: [
         'You came here, and that can’t have been easy. You don’t have to explain anything.',
         'First, is your body all right? If you have fainted, or have chest pain, an odd heartbeat, severe belly pain or blood in your vomit, call your emergency number now.',
-        'If none of that is happening, find somewhere soft to sit. There is only one thing to decide.',
+        'For any other sign that worries you, use “Get help now”. If you feel all right, find somewhere soft to sit. There is only one thing to decide.',
       ],
       picture: {
         kind: 'scene',
@@ -26,7 +26,7 @@ export const theNextMeal: Lesson = {
     {
       heading: 'You will be offered a deal',
       paragraphs: [
-        'Any minute now, your mind may suggest a way to make up for it. Skip breakfast. Be very strict until Friday. Push yourself at the gym. It will sound like taking charge, and it may even calm you for a moment.',
+        'After a hard moment with food, your mind may suggest a way to make up for it. It could be a missed meal, a stricter week or extra exercise. It will sound like taking charge.',
         'Look at where the deal leads. You would reach tomorrow evening hungry and worn out, with a new rule to break. That may be very like the state you were in before this happened.',
       ],
       picture: {
@@ -44,11 +44,16 @@ export const theNextMeal: Lesson = {
         ],
         alt: 'After a hard moment, one path is making up for it and the other is eating the next meal.',
       },
+      answers: [
+        'Why not make up for a binge?',
+        'Why shouldn’t I skip meals after a binge?',
+        'Why not compensate?',
+      ],
     },
     {
       heading: 'Nothing is owed',
       paragraphs: [
-        'In therapy for eating disorders, the advice for this moment is short. Go back to your planned meals and snacks, at the usual times, and do nothing to compensate.',
+        'In therapy for eating disorders, the advice for after a binge, a purge or a missed meal is short. Go back to your planned meals and snacks, at the usual times, and do nothing to compensate.',
         'If you binged, the next meal is its normal size. If you purged, you still have it. If you missed a meal, eat now, without waiting for the next slot.',
         'You may not feel hungry, and you may not feel that you deserve it. Neither has to change before you eat.',
       ],
@@ -60,6 +65,12 @@ export const theNextMeal: Lesson = {
         ],
         alt: 'Two rows that match exactly: the planned day, and the day after a hard night.',
       },
+      answers: [
+        'What should I do after a binge?',
+        'Should I eat after bingeing?',
+        'Should I eat after purging?',
+        'Should I eat if I binged last night?',
+      ],
     },
     {
       heading: 'Between now and then',

@@ -11,7 +11,7 @@ export const theUnderfedBrain: Lesson = {
     {
       heading: 'Minnesota, long ago',
       paragraphs: [
-        'A group of healthy men once agreed to be underfed for months, so that doctors could learn how to help starving people.',
+        'In a study in Minnesota, a group of healthy men once agreed to be underfed for months, so that doctors could learn how to help starving people.',
         'The men changed. Food took over their thoughts. Their mood sank, and they drew away from other people.',
         'Remember that they had been well when they walked in. What had changed was how much they were given to eat.',
       ],
@@ -21,6 +21,13 @@ export const theUnderfedBrain: Lesson = {
         highlight: 0,
         alt: 'Too little food leads to a mind full of food, then low mood, then distance from people.',
       },
+      answers: [
+        'Why do I think about food all the time?',
+        'Why am I obsessed with food?',
+        'Why can’t I stop thinking about food?',
+        'What does starving do to the brain?',
+        'What is food noise?',
+      ],
     },
     {
       heading: 'Does any of that sound like you?',
@@ -34,6 +41,7 @@ export const theUnderfedBrain: Lesson = {
         dim: ['Friends', 'Work', 'Music', 'Plans'],
         alt: 'A lamp shines only on food, leaving friends, work, music and plans in the dim.',
       },
+      answers: ['Why can’t I concentrate?', 'Why am I irritable and moody?'],
     },
     {
       heading: 'What happened to the men',

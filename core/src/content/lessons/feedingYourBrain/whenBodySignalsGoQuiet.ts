@@ -11,7 +11,7 @@ export const whenBodySignalsGoQuiet: Lesson = {
     {
       heading: '“Just listen to your body”',
       paragraphs: [
-        'People mean it kindly. But what if you listen and hear nothing? Or you feel full after the first few bites? Or you feel no hunger all day, and then it arrives like a fire alarm?',
+        'People mean well when they say to go by your hunger. But what if you listen and hear nothing? Or you feel full after the first few bites? Or you feel no hunger all day, and then it arrives like a fire alarm?',
         'You aren’t doing it wrong. A review of over a hundred studies found that trouble reading the body’s signals shows up across many kinds of disordered eating. Nobody knows yet whether it is a cause or a result.',
       ],
       picture: {
@@ -20,12 +20,22 @@ export const whenBodySignalsGoQuiet: Lesson = {
         motifs: ['boat', 'cloud'],
         alt: 'A small boat under low cloud.',
       },
+      answers: [
+        'Why don’t I feel hungry?',
+        'Why am I not hungry in the morning?',
+        'Why do I never feel full?',
+        'Why can’t I tell if I’m hungry or full?',
+        'Why do I get full so quickly?',
+        'Should I listen to my body?',
+        'What about intuitive eating?',
+      ],
     },
     {
       heading: 'Sailing in fog',
       paragraphs: [
         'When sailors can’t see the coast, they steer by chart and clock. They still look out, and they are glad of any glimpse of land. They just don’t wait for a clear view before they set a course.',
         'Your eating times can do that job for now. Hunger is always a good enough reason to eat. A lack of hunger is not a good reason to skip.',
+        'Early fullness can mislead in the same way, so try to finish the meal you planned. If it hurts or keeps happening, tell a doctor. And if you never seem to feel full, it can help to serve your meal, sit down for it, and know when the next one is coming.',
       ],
       picture: {
         kind: 'fork',
@@ -36,6 +46,7 @@ export const whenBodySignalsGoQuiet: Lesson = {
         ],
         alt: 'At a time to eat, one path is feeling hungry and one is feeling nothing. Both lead to eating.',
       },
+      answers: ['Why eat when I’m not hungry?'],
     },
     {
       heading: 'It may turn up in disguise',

@@ -13,6 +13,7 @@ export const findingAWord: Lesson = {
       paragraphs: [
         '“Bad” could mean lonely, or furious, or just worn out. Sometimes it doesn’t even get that far, and arrives as “I hate my body” or “I need to eat everything.”',
         'The trouble with “bad” is that it gives no hint of what would help. A more exact word often comes with a next step attached. Tap one and see.',
+        'If no word comes, start wide. Is it heavy or jittery? Does it make you want to hide, or to slam a door? “Numb” is a word too, and so is “I don’t know yet.”',
       ],
       picture: {
         kind: 'tiles',
@@ -46,6 +47,7 @@ export const findingAWord: Lesson = {
         ],
         alt: 'One study found a smaller brain response with labelling. Another found that naming made a feeling harder to ease.',
       },
+      answers: ['Why name my feelings?', 'Does naming emotions help?'],
     },
     {
       heading: 'A trial with one person in it',

@@ -25,7 +25,7 @@ export const gettingThroughAHardHour: Lesson = {
       heading: 'It can be taught',
       paragraphs: [
         'Some people seem to know how to comfort themselves. If nobody showed you, you can learn it now. A therapy called DBT teaches it as a skill, along with other ways to handle strong feelings.',
-        'In one trial, people in DBT groups stopped bingeing sooner than people in another therapy, though the others caught up later. In another, people who used a DBT skills app binged less than those on a waiting list. That was a different app from this one.',
+        'In one trial, people in DBT groups stopped bingeing sooner than people in another therapy, though the gap closed later. In another, people who used a DBT skills app binged less than those on a waiting list. That was a different app from this one.',
       ],
       picture: {
         kind: 'supports',
@@ -33,6 +33,7 @@ export const gettingThroughAHardHour: Lesson = {
         pillars: ['Warmth', 'Sound', 'Something to see', 'Company'],
         alt: 'A hard hour is held up by warmth, sound, something to see and company.',
       },
+      answers: ['What is DBT?', 'How can I soothe or comfort myself?'],
     },
     {
       heading: 'Pack a box',

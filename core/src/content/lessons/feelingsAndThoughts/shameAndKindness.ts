@@ -25,7 +25,7 @@ export const shameAndKindness: Lesson = {
     {
       heading: '“If I’m kind to myself, I’ll never stop”',
       paragraphs: [
-        'This is the big worry, so it deserves a real answer. The harsh voice claims to be the only thing holding you together.',
+        'Many people fear that kindness will make things worse. The harsh voice in your head claims to be the only thing holding you together.',
         'When researchers pooled the trials, training in self-compassion eased eating problems. It helped with body image too. Another study followed a group of women over time. Those who were kinder to themselves had less shame, and that went with fewer symptoms.',
         'You could also check the harsh voice’s own record. It has had the job a long time. Has it worked?',
       ],
@@ -48,12 +48,19 @@ export const shameAndKindness: Lesson = {
         ],
         alt: 'A loop of a hard moment, self-attack, shame and hiding. It can be opened at any link.',
       },
+      answers: [
+        'Why be kind to myself?',
+        'Does self-compassion help?',
+        'Why do I feel so ashamed?',
+        'Why am I so hard on myself?',
+      ],
     },
     {
       heading: 'What kindness sounds like',
       paragraphs: [
         'It doesn’t need to be sweet, and you don’t have to love yourself. Think of a good nurse on a night shift. She has seen it all before and isn’t shocked. She says, “That was rough. Let’s get you sorted.”',
         'She also brings your breakfast when you say you don’t want it. Kindness can be firm about what you need.',
+        'If you have known someone like that, borrow their voice until you find your own.',
       ],
       picture: {
         kind: 'compare',

@@ -37,6 +37,12 @@ export const theFeelingBefore: Lesson = {
         ],
         alt: 'A sketch of the hours before a binge. Distress climbs, where on an ordinary day it only ripples.',
       },
+      answers: [
+        'Why do I binge when I’m sad?',
+        'Why do I eat when upset?',
+        'What is emotional eating?',
+        'Do feelings cause binges?',
+      ],
     },
     {
       heading: 'Your own first sign',
@@ -65,6 +71,19 @@ export const theFeelingBefore: Lesson = {
         backdrop: 'day',
         motifs: ['cloud', 'signpost'],
         alt: 'One small cloud above a signpost.',
+      },
+    },
+    {
+      heading: 'If you only see it afterwards',
+      paragraphs: [
+        'For a while, you may only spot your sign the next morning. With practice you might catch it during the urge, and later on, just before.',
+        'Looking back is how you learn what to look for. You don’t need to keep watch on yourself all day. A quick check at each mealtime is enough.',
+      ],
+      picture: {
+        kind: 'chain',
+        steps: ['See it next day', 'See it during', 'See it coming'],
+        highlight: 2,
+        alt: 'With practice you see the sign the next day, then during an urge, and then as it is coming.',
       },
     },
   ],

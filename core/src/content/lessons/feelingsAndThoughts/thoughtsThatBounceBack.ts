@@ -24,14 +24,19 @@ export const thoughtsThatBounceBack: Lesson = {
     {
       heading: 'The rebound',
       paragraphs: [
-        'Lab studies have tried this sort of thing many times. Thoughts that people push away tend to come back more afterwards.',
-        'Now swap the boat for “I want to binge” or “I shouldn’t have eaten that.” You shove it down and it bobs up. Then you take its return as a sign that it must be true, or that you are losing. So you shove harder. It is an exhausting way to spend an evening.',
+        'Many lab studies have asked people not to think of something. Thoughts that people push away tend to come back more afterwards.',
+        'Say the thought is “I want to binge” or “I shouldn’t have eaten that.” You shove it down and it bobs up. Then you take its return as a sign that it must be true, or that you are losing. So you shove harder. It is an exhausting way to spend an evening.',
       ],
       picture: {
         kind: 'loop',
         links: ['The thought', 'Push it away', 'It comes back', '“It must matter”'],
         alt: 'A loop: a thought is pushed away, comes back, and so seems to matter more.',
       },
+      answers: [
+        'Why do thoughts keep coming back?',
+        'Why can’t I push thoughts away?',
+        'Why does ignoring thoughts make them louder?',
+      ],
     },
     {
       heading: 'Put a few words in front',
@@ -46,6 +51,10 @@ export const thoughtsThatBounceBack: Lesson = {
         layers: ['I notice that…', 'I am having the thought…', '“I can’t cope”'],
         alt: 'The thought “I can’t cope” sits beneath two added layers: “I am having the thought” and “I notice that”.',
       },
+      answers: [
+        'How do I handle intrusive thoughts?',
+        'How do I deal with the eating disorder voice?',
+      ],
     },
     {
       heading: 'Let it ride along',
@@ -60,6 +69,7 @@ export const thoughtsThatBounceBack: Lesson = {
         motifs: ['bench', 'signpost'],
         alt: 'A bench at a stop by the roadside.',
       },
+      offersHelp: true,
     },
   ],
   check: {
@@ -95,5 +105,5 @@ export const thoughtsThatBounceBack: Lesson = {
   },
   sources: ['wang-2020'],
   evidence:
-    'The rebound shows up across many lab studies. They did not test this phrase, and were not about treating eating disorders.',
+    'The rebound shows up across many lab studies. They were not trials of eating disorder treatment, and the phrase is our own suggestion.',
 };

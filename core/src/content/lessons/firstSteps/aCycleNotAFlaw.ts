@@ -11,8 +11,8 @@ export const aCycleNotAFlaw: Lesson = {
     {
       heading: '“Why do I keep doing this?”',
       paragraphs: [
-        'You may have asked that at night, and answered it with something cruel. Weak. Broken. No willpower.',
-        'There is a more useful answer. Eating problems tend to run in loops, where each step sets up the next. Nobody chooses one, and trying harder inside a loop can just make it spin faster.',
+        'You may have asked yourself at night why this keeps happening, and given a cruel answer. Weak. Broken. No willpower.',
+        'Here is a more useful way to see it. Eating problems tend to run in loops, where each step sets up the next. Nobody chooses one, and trying harder inside a loop can just make it spin faster.',
       ],
       picture: {
         kind: 'scene',
@@ -20,18 +20,38 @@ export const aCycleNotAFlaw: Lesson = {
         motifs: ['window', 'moon'],
         alt: 'A lit window under the moon.',
       },
+      answers: [
+        'Why do I keep doing this?',
+        'Why can’t I stop?',
+        'Why do I keep bingeing?',
+        'Why can’t I stop bingeing?',
+        'Why can’t I stop purging?',
+        'Is it my fault?',
+        'Why do I have no willpower?',
+        'Am I weak or broken?',
+        'What is wrong with me?',
+        'Why do I feel out of control around food?',
+        'Why can’t I eat like a normal person?',
+      ],
     },
     {
       heading: 'One way round',
       paragraphs: [
         'Imagine Dan, who wakes up sorry about last night and decides to skip lunch. By evening he is very hungry, and work has gone badly. He binges. In bed he promises to be stricter tomorrow.',
-        'That promise feels like the way out. It is also the first step of tomorrow’s binge. Studies of daily life find that mood tends to be low before a binge, and is often lower after it.',
+        'That promise feels like the way out. It is also the first step of tomorrow’s binge. Studies of daily life find that mood tends to be low before a binge, and can be lower still after it.',
       ],
       picture: {
         kind: 'loop',
         links: ['Strict promise', 'Hunger and stress', 'Binge', 'Shame'],
         alt: 'A loop: a strict promise leads to hunger and stress, then a binge, then shame, then another promise.',
       },
+      answers: [
+        'What is the binge and restrict cycle?',
+        'Why do I binge?',
+        'What causes bingeing?',
+        'Why do I binge after dieting?',
+        'Why do I feel worse after a binge?',
+      ],
     },
     {
       heading: 'Two more ways round',
@@ -45,6 +65,11 @@ export const aCycleNotAFlaw: Lesson = {
         links: ['Fear of eating', 'Avoid or undo it', 'Fear goes untested'],
         alt: 'A loop: fear of eating leads to avoiding or undoing it, so the fear goes untested and comes back.',
       },
+      answers: [
+        'Why do I purge?',
+        'Why do I restrict?',
+        'Why do I switch between restricting and purging?',
+      ],
     },
     {
       heading: 'You only need one link',

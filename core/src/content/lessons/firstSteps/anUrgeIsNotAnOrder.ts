@@ -33,6 +33,7 @@ export const anUrgeIsNotAnOrder: Lesson = {
         labels: ['It builds', 'It eases', 'It may return'],
         alt: 'A wave builds and eases, and a smaller one follows it.',
       },
+      answers: ['Why won’t the urge go away?', 'Do urges pass?', 'Do I have to act on an urge?'],
     },
     {
       heading: 'Your move depends on the urge',

@@ -20,6 +20,7 @@ export const foodComesFirst: Lesson = {
         pillars: ['Breakfast', 'Lunch', 'Evening meal', 'Snacks'],
         alt: 'Coping with urges is a roof, held up by breakfast, lunch, an evening meal and snacks.',
       },
+      answers: ['Why does food come first?', 'Why eat more often when I binge?'],
     },
     {
       heading: 'What regular eating means',
@@ -35,6 +36,16 @@ export const foodComesFirst: Lesson = {
         ],
         alt: 'Two days. One has a long gap, with an urge swelling near its end. The other has six evenly spaced times to eat.',
       },
+      answers: [
+        'What is regular eating?',
+        'Why does regular eating help?',
+        'How often should I eat?',
+        'Does skipping meals cause binges?',
+        'Does fasting lead to bingeing?',
+        'Why do I binge after not eating all day?',
+        'Why should I eat breakfast?',
+        'Why do I need snacks?',
+      ],
     },
     {
       heading: 'The same step for all three',

@@ -36,6 +36,11 @@ export const noticeWithoutCounting: Lesson = {
         motifs: ['notebook', 'lantern'],
         alt: 'An open notebook beside a lantern.',
       },
+      answers: [
+        'Why not count calories?',
+        'Is tracking food harmful?',
+        'Why doesn’t the app ask my weight?',
+      ],
     },
     {
       heading: 'Four things worth a line',
@@ -54,6 +59,11 @@ export const noticeWithoutCounting: Lesson = {
         ],
         alt: 'Four tiles to explore: when, where, just before and feeling.',
       },
+      answers: [
+        'What should I write in a reflection?',
+        'How does a diary or journal help?',
+        'How do I spot my patterns?',
+      ],
     },
     {
       heading: 'Read them side by side',

@@ -19,18 +19,25 @@ export const youDeserveHelpNow: Lesson = {
         marks: ['Not yet', 'When it’s worse', 'Still not yet', 'I could ask today'],
         alt: 'A trail passes “not yet”, “when it’s worse” and “still not yet”, and reaches “I could ask today”.',
       },
+      answers: [
+        'Am I ill enough for help?',
+        'Do I deserve help?',
+        'Other people have it worse',
+        'Am I too old to have a real problem?',
+      ],
     },
     {
       heading: 'What the guidelines say',
       paragraphs: [
         'A person can be at medical risk at any size, and while looking well. UK guidance tells doctors not to go by weight alone. It also says to refer someone straight away when they suspect an eating disorder. US guidance recommends assessment and treatment too.',
-        'And treatment helps many people. In one trial of CBT with a therapist, about half were doing well over a year later, whatever their diagnosis. People who were very underweight were not in that trial. An app can’t replace that kind of care.',
+        'And treatment helps many people. In one trial of CBT with a therapist, about half were doing well a year or so later, whatever their diagnosis. People who were very underweight were not in that trial. An app can’t replace that kind of care.',
       ],
       picture: {
         kind: 'layers',
         layers: ['What other people see', 'What each day takes', 'What a doctor can check'],
         alt: 'Three layers. Under what other people see lie what each day takes and what a doctor can check.',
       },
+      answers: ['Does treatment work?', 'Does therapy help?', 'Can I be ill at a normal weight?'],
     },
     {
       heading: 'Two sentences will do',
@@ -45,6 +52,7 @@ export const youDeserveHelpNow: Lesson = {
         motifs: ['phone', 'armchair', 'door'],
         alt: 'A phone and a chair beside a door.',
       },
+      answers: ['What do I say to a doctor?', 'How do I tell my doctor?'],
     },
     {
       heading: 'If you aren’t heard',
@@ -68,6 +76,7 @@ export const youDeserveHelpNow: Lesson = {
         alt: 'After being brushed off, one path leads to asking someone else and one to bringing backup.',
       },
       offersHelp: true,
+      answers: ['What if the doctor doesn’t take me seriously?', 'Why did my doctor dismiss me?'],
     },
   ],
   check: {

@@ -34,7 +34,7 @@ export const aSlipIsOneEvent: Lesson = {
     {
       heading: 'The second blow',
       paragraphs: [
-        'Friday was the same in both. What differed was the verdict.',
+        'A slip hurts once when it happens, and again when you pass a verdict on it.',
         'People who treat alcohol problems noticed this long ago. When someone treats a slip as total defeat, more slips tend to follow. We found no study of that in bingeing, but you may know it from the inside.',
         'Listen for the words that stretch one event across your whole life. Always. Never. Back to square one.',
       ],
@@ -46,6 +46,13 @@ export const aSlipIsOneEvent: Lesson = {
         ],
         alt: 'The verdict says “always” and “square one”. The facts say it happened on Friday, after three steady weeks.',
       },
+      answers: [
+        'Why does one slip spiral?',
+        'Am I back to square one?',
+        'Have I ruined my progress?',
+        'Is it normal to relapse?',
+        'Does a relapse mean I’ve failed?',
+      ],
     },
     {
       heading: 'Square one isn’t there any more',

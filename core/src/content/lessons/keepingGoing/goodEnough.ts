@@ -34,6 +34,11 @@ export const goodEnough: Lesson = {
         links: ['Set a high bar', 'Strain to reach it', 'Miss it or raise it', 'Never enough'],
         alt: 'A loop: set a high bar, strain to reach it, miss it or raise it, and feel it is never enough.',
       },
+      answers: [
+        'Why am I a perfectionist?',
+        'Why do I have to be perfect?',
+        'Why do I never feel good enough?',
+      ],
     },
     {
       heading: 'What good enough looks like',

@@ -23,8 +23,8 @@ export const lettingSomeoneIn: Lesson = {
     {
       heading: 'Who?',
       paragraphs: [
-        'It needn’t be the person closest to you. Think of someone who has been calm about other people’s troubles, and who doesn’t talk much about diets. It could be an aunt, a coach or a friend from years ago.',
-        'If nobody feels safe, a helpline or a doctor counts. Trials show that self-help with a guide can ease eating disorder symptoms, so ask a doctor about that. The guides in those trials were people. The coach in this app is automated, and can’t take their place.',
+        'The first person you tell needn’t be the one closest to you. Think of someone who has been calm about other people’s troubles, and who doesn’t talk much about diets. It could be an aunt, a teacher or a friend from years ago.',
+        'If nobody feels safe, a helpline or a doctor counts. Trials show that self-help with a guide can ease eating disorder symptoms, so ask a doctor about that. That finding doesn’t cover an automated coach like the one in this app.',
       ],
       picture: {
         kind: 'scene',
@@ -32,6 +32,7 @@ export const lettingSomeoneIn: Lesson = {
         motifs: ['bench', 'tree'],
         alt: 'A bench with room for two, under a tree.',
       },
+      answers: ['Who should I tell?', 'Why tell someone?'],
     },
     {
       heading: 'Give them a job',
@@ -56,6 +57,7 @@ export const lettingSomeoneIn: Lesson = {
         ],
         alt: 'Four things you could ask for: company, distraction, backup and a change.',
       },
+      answers: ['How do I tell my family or partner?', 'How do I ask a friend for support?'],
     },
     {
       heading: 'If they get it wrong',
@@ -74,6 +76,19 @@ export const lettingSomeoneIn: Lesson = {
           },
         ],
         alt: 'After a clumsy reply, one path is to steer them and the other is to try someone else.',
+      },
+    },
+    {
+      heading: 'If you feel like a burden',
+      paragraphs: [
+        'Suppose it were the other way round. Someone you love has been struggling for years, and kept it from you so as not to be a bother. Would you feel grateful to have been spared?',
+        'You can let the other person decide what they have room for. Try adding, “It’s fine to say if this is a bad time.”',
+      ],
+      picture: {
+        kind: 'scene',
+        backdrop: 'night',
+        motifs: ['envelope', 'lantern'],
+        alt: 'An envelope in the light of a lantern.',
       },
     },
   ],

@@ -25,7 +25,7 @@ export const recoveryHasALongHorizon: Lesson = {
       heading: 'Twenty-two years',
       paragraphs: [
         'One study kept in touch with women who had sought help for anorexia or bulimia. After twenty-two years, about two thirds had recovered.',
-        'Those with bulimia tended to get better sooner. With anorexia, many who were still unwell after nine years went on to recover later. Had you met them in year nine, they might have told you it would never happen.',
+        'Those with bulimia tended to get better sooner. With anorexia, many who had been unwell for years went on to recover later. Had you met them partway, they might have told you it would never happen.',
       ],
       picture: {
         kind: 'curves',
@@ -36,12 +36,20 @@ export const recoveryHasALongHorizon: Lesson = {
         ],
         alt: 'Two lines of recovery over many years. One rises sooner, and the other gets there later.',
       },
+      answers: [
+        'Will I ever recover?',
+        'Do people recover?',
+        'Is recovery possible?',
+        'Is it too late for me?',
+        'Will I ever get better?',
+        'How long does recovery take?',
+      ],
     },
     {
       heading: 'What that can’t tell you',
       paragraphs: [
         'Not everyone in the study recovered. It followed only women, and it can’t predict one person’s life.',
-        'Nor does it mean you must wait decades. In a trial of CBT, about half the people were doing well a little over a year after therapy. That trial left out people who were very underweight. If you haven’t had proper help yet, or not for a while, it is worth asking again.',
+        'Nor does it mean you must wait decades. In a trial of CBT, about half the people were doing well when checked a year or so after therapy. That trial left out people who were very underweight. If you haven’t had proper help yet, or not for a while, it is worth asking again.',
       ],
       picture: {
         kind: 'trail',
@@ -78,12 +86,11 @@ export const recoveryHasALongHorizon: Lesson = {
     },
   ],
   check: {
-    question: 'Someone has been unwell for nine years. What does the long study suggest?',
+    question: 'Someone has been unwell for many years. What does the long study suggest?',
     options: [
       {
         text: 'Their chance has most likely passed',
-        explanation:
-          'Many people fear this. In the study, a lot of recovery came after that point.',
+        explanation: 'It is a painful thing to fear. In the study, a lot of recovery came late.',
       },
       {
         text: 'They are sure to recover if they wait',
@@ -92,7 +99,7 @@ export const recoveryHasALongHorizon: Lesson = {
       },
       {
         text: 'Recovery is still possible',
-        explanation: 'Yes. Many women in the study recovered after being unwell for that long.',
+        explanation: 'Yes. Many women in the study recovered after a long time unwell.',
         correct: true,
       },
     ],

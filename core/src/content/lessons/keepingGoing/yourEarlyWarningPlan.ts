@@ -20,12 +20,13 @@ export const yourEarlyWarningPlan: Lesson = {
         motifs: ['house', 'cloud'],
         alt: 'A house by the water, with a cloud far off.',
       },
+      answers: ['How do I prevent a relapse?'],
     },
     {
       heading: 'When does your river rise?',
       paragraphs: [
         'Look at the next few months. Are there exams, a wedding, a move, or a date that always hurts? Illness can upset your eating rhythm. So can good things, like a new job or falling in love.',
-        'Pick the one that made your stomach tighten just now.',
+        'Pick the one you would least like to think about.',
       ],
       picture: {
         kind: 'trail',
@@ -50,7 +51,7 @@ export const yourEarlyWarningPlan: Lesson = {
     {
       heading: 'What will you do?',
       paragraphs: [
-        'Go back to whatever helped first. For many people that is regular eating, with the times written down.',
+        'Go back to whatever helped first. That might be regular eating, with the times written down.',
         'Put it as an if and a then, since plans in that form are more often carried out. Ade’s is: “If I miss my snack three days running, then I’ll set my alarms again and tell Chris that night.”',
       ],
       picture: {

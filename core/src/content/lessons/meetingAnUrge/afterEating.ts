@@ -24,7 +24,7 @@ export const afterEating: Lesson = {
     {
       heading: 'Take it apart',
       paragraphs: [
-        'There are three things here, stuck together. One is a sensation. One is a thought about it. The last is an urge to act.',
+        'After a meal, three things can get stuck together. One is a sensation. One is a thought about it. The last is an urge to act.',
         'You can have all three and leave the meal alone. Feeling full is uncomfortable, and it is no measure of whether you did something wrong. You don’t need to study the feeling, either. Let it be in the background, like a neighbour’s music.',
       ],
       picture: {
@@ -32,6 +32,13 @@ export const afterEating: Lesson = {
         layers: ['Sensation: “I feel full”', 'Thought: “Too much”', 'Urge: “Undo it”'],
         alt: 'Three layers pulled apart: the sensation of fullness, the thought “too much” and the urge to undo it.',
       },
+      answers: [
+        'Why do I want to purge after eating?',
+        'Why do I feel guilty after eating?',
+        'Why does feeling full make me panic?',
+        'Why do I hate feeling full?',
+        'Why do I get the urge to purge after dinner?',
+      ],
     },
     {
       heading: 'Have somewhere to be',
@@ -49,7 +56,7 @@ export const afterEating: Lesson = {
     {
       heading: 'How long does it last?',
       paragraphs: [
-        'There is no set time. The urge may ease, come back and ease again. If it is still strong when one activity ends, start another. Then have your next meal or snack as planned.',
+        'An urge has no set length. It may ease, come back and ease again. If it is still strong when one activity ends, start another. Then have your next meal or snack as planned.',
         'This can be learned. In a small trial, women with bulimia were taught skills for handling strong feelings. They binged and purged less than those still waiting for treatment.',
         'Severe pain is different from fullness. If you have that, or a hard, swollen belly, call your emergency number.',
       ],
@@ -60,6 +67,7 @@ export const afterEating: Lesson = {
         alt: 'A wave rises when the meal ends and eases, and a smaller wave follows.',
       },
       offersHelp: true,
+      answers: ['How long does an urge last?', 'When will the urge to purge pass?'],
     },
   ],
   check: {

@@ -21,13 +21,15 @@ export const anEasyBreath: Lesson = {
         motifs: ['leaf', 'cloud'],
         alt: 'A leaf drifting under an evening cloud.',
       },
+      answers: ['Why does breathing help?', 'Does slow breathing work?'],
     },
     {
       heading: 'Smaller than you think',
       paragraphs: [
-        'Sit down and let the chair take your weight. Breathe in gently, for about four seconds. Let it out for about six, as if cooling a cup of tea. If that feels like a stretch, go quicker.',
+        'Sit down and lean back. Breathe in gently, for about four seconds. Let it out for about six, as if cooling a cup of tea. If that feels like a stretch, go quicker.',
         'There is no holding, and no need to fill your lungs. Someone sitting next to you might not even notice.',
         'Say you’re at the table with dinner in front of you and your shoulders up by your ears. Two minutes of this can lead you to the first bite. Then begin, whether or not you feel calmer.',
+        'You will lose count, and that’s fine. Pick it up at the next breath out. It is worth trying once on a quiet day, so that it feels familiar on a loud one.',
       ],
       picture: {
         kind: 'loop',
@@ -52,6 +54,7 @@ export const anEasyBreath: Lesson = {
         alt: 'Three ways of grounding to try: look, touch and listen.',
       },
       offersHelp: true,
+      answers: ['Why does breathing make me panic?', 'What is grounding?'],
     },
   ],
   check: {

@@ -45,12 +45,17 @@ export const eatingWithTheFear: Lesson = {
         labels: ['First bite', 'Fear is loud', 'Still eating'],
         alt: 'A wave of fear rises at the first bite and stays high while the meal goes on.',
       },
+      answers: [
+        'Why am I scared to eat?',
+        'Why does eating make me anxious?',
+        'How do I eat when I’m afraid?',
+      ],
     },
     {
       heading: 'Half past',
       paragraphs: [
         'Perhaps you ate it all and feel dreadful. That counts in full. Perhaps you ate some, and that counts too. Either way, the next snack stays where it is.',
-        'In a small hospital trial, people with anorexia practised facing their eating fears with a therapist. Afterwards they were able to eat somewhat more. It took practice, and they had help.',
+        'In a small trial, people well into hospital treatment for anorexia practised facing their eating fears with a therapist. Afterwards they were able to eat somewhat more. It took practice, and they had help.',
       ],
       picture: {
         kind: 'trail',
@@ -81,7 +86,7 @@ export const eatingWithTheFear: Lesson = {
       {
         text: 'It was too soon to try',
         explanation:
-          'It can feel like proof of that. Fear often rises when you stop obeying it, and your body needed the meal today.',
+          'It can feel like proof of that. Fear can rise when you stop obeying it, and your body needed the meal today.',
       },
       {
         text: 'You did the skill, and it was hard',

@@ -20,6 +20,7 @@ export const makingAGap: Lesson = {
         dim: ['The urge', 'The clock', 'The day'],
         alt: 'A lamp shines on a puzzle. The urge is still there, in the dimmer light.',
       },
+      answers: ['Why does distraction help?', 'Does delaying an urge work?'],
     },
     {
       heading: 'What makes a good one',
@@ -54,7 +55,7 @@ export const makingAGap: Lesson = {
     {
       heading: 'When to leave this tool in the box',
       paragraphs: [
-        'Never use it to put off food. If you’re hungry, or a meal is due, eat. If mealtime comes round halfway through a puzzle, the puzzle waits.',
+        'Never use distraction to put off food. If you’re hungry, or a meal is due, eat. If mealtime comes round halfway through a puzzle, the puzzle waits.',
         'And if your urge is to restrict, this tool is the wrong one. Keeping busy through lunch is how that urge gets its way.',
       ],
       picture: {
@@ -63,6 +64,7 @@ export const makingAGap: Lesson = {
         motifs: ['clock', 'armchair'],
         alt: 'A clock on the wall beside an armchair.',
       },
+      answers: ['Why not distract myself from hunger?'],
     },
   ],
   check: {

@@ -25,7 +25,7 @@ export const surfing: Lesson = {
     {
       heading: 'On a bigger wave',
       paragraphs: [
-        'The steps are the same for an urge to binge or purge. Say to yourself that an urge is here. Find where you feel it, maybe in your jaw or your hands. Describe it plainly: tight, buzzing, hot.',
+        'To surf an urge to binge or purge, first check that you aren’t hungry. Then say to yourself that an urge is here. Find where you feel it, maybe in your jaw or your hands. Describe it plainly: tight, buzzing, hot.',
         'Your mind will wander off to argue about whether to give in. When it does, come back to describing. You may do that twenty times. If looking inward feels like too much, open your eyes and look round the room. You can stop whenever you like.',
       ],
       picture: {
@@ -34,6 +34,11 @@ export const surfing: Lesson = {
         labels: ['Name it', 'Describe it', 'Keep watching'],
         alt: 'A wave with three stages: name it, describe it and keep watching.',
       },
+      answers: [
+        'What is urge surfing?',
+        'How does urge surfing work?',
+        'How do I ride out an urge?',
+      ],
     },
     {
       heading: '“It didn’t work. I still want to.”',
@@ -48,6 +53,7 @@ export const surfing: Lesson = {
         labels: ['Strong', 'Still strong', 'Still choosing'],
         alt: 'A wave that rises and stays high. It is marked strong, still strong and still choosing.',
       },
+      answers: ['Why didn’t surfing work?', 'Does mindfulness help?'],
     },
     {
       heading: 'One wave you never surf',
@@ -79,7 +85,7 @@ export const surfing: Lesson = {
       {
         text: 'You must have done it wrong',
         explanation:
-          'It is easy to think so. Urges often stay high even when you follow every step.',
+          'It is easy to think so. An urge can stay high even when you follow every step.',
       },
       {
         text: 'That was the skill working',

@@ -32,6 +32,7 @@ export const aBrainThatPredicts: Lesson = {
         links: ['Predict', 'Try it', 'Get a surprise', 'Update'],
         alt: 'A loop of learning: predict, try it, get a surprise and update the prediction.',
       },
+      answers: ['How does the brain learn?', 'Can I rewire my brain?', 'How does a fear change?'],
     },
     {
       heading: 'Why an old guess can last for years',

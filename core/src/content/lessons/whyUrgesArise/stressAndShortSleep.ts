@@ -11,9 +11,9 @@ export const stressAndShortSleep: Lesson = {
     {
       heading: 'Where did everything I learned go?',
       paragraphs: [
-        'On Sunday you understood it all. By Wednesday the baby has been up three nights running, the rent is late, and you are doing the old thing as if you’d never read a word.',
+        'Say you felt steady on Sunday. By Wednesday you have had three broken nights, the rent is late, and you are back to the old thing.',
         'Stress can weaken the work of the front of the brain, which helps with planning and holding back. Much of that research is in animals. It suggests that under strain, the familiar response is the easiest one to reach.',
-        'Sleep may matter too. In a small study of healthy adults, one lost night changed how much they wanted certain foods.',
+        'Sleep may matter too. In a small study of healthy adults, one lost night changed their desire for food.',
       ],
       picture: {
         kind: 'curves',
@@ -24,6 +24,13 @@ export const stressAndShortSleep: Lesson = {
         ],
         alt: 'A sketch: as stress builds, familiar responses get easier and careful planning gets harder.',
       },
+      answers: [
+        'Why do I binge when stressed?',
+        'Why does stress make urges worse?',
+        'Why is it harder when I’m tired?',
+        'Does sleep affect cravings?',
+        'Why do I binge when I haven’t slept?',
+      ],
     },
     {
       heading: 'Plan for the tired version of you',
@@ -31,6 +38,7 @@ export const stressAndShortSleep: Lesson = {
         'Most plans are written by someone rested, for someone rested. They involve chopping things.',
         'A low-energy plan asks for almost nothing. It might be food that is ready in minutes, from a packet, a tin or the freezer. It might be one urge tool, picked ahead, and one person to text. Toast eaten on the sofa does the job of a meal far better than a recipe you were too tired to start.',
         'Keep the eating times, and let the cooking, the tidying and the replies go.',
+        'Stock up on a good day, when shopping feels possible. Put the easy things at the front of the cupboard, where a worn-out person would look first.',
       ],
       picture: {
         kind: 'compare',

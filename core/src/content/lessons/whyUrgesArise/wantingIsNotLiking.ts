@@ -12,7 +12,7 @@ export const wantingIsNotLiking: Lesson = {
       heading: 'A puzzle',
       paragraphs: [
         'How can you want something so much, when you don’t even enjoy it any more?',
-        'People who binge may ask this with real despair. The pull is huge. Then, part of the way in, they find they can barely taste anything. It seems to make no sense, so they decide they must be greedy.',
+        'People who binge may ask this with real despair. The pull is huge. Then, part of the way in, they find they can barely taste anything. It seems to make no sense, so they blame themselves.',
         'Some brain research points to a different answer.',
       ],
       picture: {
@@ -25,7 +25,7 @@ export const wantingIsNotLiking: Lesson = {
     {
       heading: 'Two things that usually travel together',
       paragraphs: [
-        'Wanting is the tug towards something. Liking is the pleasure of having it. They seem to rely on partly different systems in the brain.',
+        'Wanting is the tug towards something. Liking is the pleasure of having it. They so often come as a pair that we take them for one thing.',
         'Dopamine is involved in the wanting that cues set off. With repeats, that wanting can grow while liking stays where it was.',
         'This theory is about addiction, and much of it comes from animals. It doesn’t show that you are addicted to food. We borrow just one point, which is that the two can come apart.',
       ],
@@ -38,13 +38,20 @@ export const wantingIsNotLiking: Lesson = {
         ],
         alt: 'Two lines start together. With repeats, wanting climbs while liking stays level.',
       },
+      answers: [
+        'Why do I crave food I don’t enjoy?',
+        'Why binge when I don’t enjoy it?',
+        'What does dopamine do?',
+        'Why are cravings so strong?',
+        'Is wanting the same as liking?',
+      ],
     },
     {
       heading: 'Read it like an advert',
       paragraphs: [
         'An urge makes a pitch. “This will be wonderful. You’ll finally switch off.” Because the pitch is loud, it seems as if it must be true.',
         'Imagine Bea, who decides to write an honest review. The promise was an evening of comfort. What she got was a few good minutes, then a blur, then a bad night’s sleep. She puts in the good minutes too, because a review she doesn’t believe will be no use.',
-        'Other urges advertise as well. “Skip this meal and you’ll feel in control.” For how long, last time?',
+        'Other urges advertise as well. “Skip this meal and you’ll feel in control.” Did it keep its word last time?',
       ],
       picture: {
         kind: 'compare',

@@ -11,7 +11,7 @@ export const whenRestrictionRunsItself: Lesson = {
     {
       heading: '“I meant to say yes”',
       paragraphs: [
-        'Imagine Ellis, who truly wants to get better. Someone offers him half a sandwich, and he hears himself say, “I’ve already eaten, thanks.” It is out before he has thought about it.',
+        'Imagine Ellis, who truly wants to get better. Someone offers him a sandwich, and he hears himself say, “No, thanks.” It is out before he has thought about it.',
         'His family wonder if he is really trying. So does he. But wanting to change and having an automatic routine can both be true of one person.',
       ],
       picture: {
@@ -32,6 +32,12 @@ export const whenRestrictionRunsItself: Lesson = {
         layers: ['Habit', 'Fear', 'The effects of hunger'],
         alt: 'Three layers that may lie under restriction: habit, fear and the effects of hunger.',
       },
+      answers: [
+        'Why is restricting automatic?',
+        'Is anorexia a habit?',
+        'Why can’t I stop restricting?',
+        'Is my brain different?',
+      ],
     },
     {
       heading: 'Why that could be good news',
@@ -49,14 +55,14 @@ export const whenRestrictionRunsItself: Lesson = {
     {
       heading: 'Play it in slow motion',
       paragraphs: [
-        'Choose one routine and go back to before the part about food. Ellis finds that his missed lunches start at five to twelve, when he puts his headphones on. With those on, nobody asks him to come along.',
-        'So he leaves them in his bag. When someone offers food, he has a new line ready: “Give me a second.” It buys just enough time for the Ellis who wants to get better to say yes.',
+        'Choose one routine and go back to before the part about food. Ellis finds that his missed lunches start at five to twelve, when he opens one more piece of work. After that, the rest follows by itself.',
+        'So at five to twelve he now stands up and goes to find a friend. When someone offers food, he has a new line ready: “Give me a second.” It buys just enough time for the Ellis who wants to get better to say yes.',
       ],
       picture: {
         kind: 'chain',
-        steps: ['Headphones on', 'Nobody asks', 'Work through', 'Lunch is gone'],
+        steps: ['One more task', '“In a minute”', 'Lunch is missed'],
         highlight: 0,
-        alt: 'A routine that starts with headphones going on. Nobody asks, he works through, and lunch is gone.',
+        alt: 'A routine that starts with one more task, goes on to “in a minute” and ends with lunch missed.',
       },
     },
   ],

@@ -33,6 +33,11 @@ export const checkingAndHiding: Lesson = {
         links: ['Worry', 'Check or hide', 'Nothing is settled'],
         alt: 'A loop: worry leads to checking or hiding, nothing is settled, and the worry returns.',
       },
+      answers: [
+        'Why do I keep checking my body?',
+        'Why do I avoid mirrors and photos?',
+        'Why do I keep weighing myself?',
+      ],
     },
     {
       heading: 'One small move towards the middle',
@@ -61,6 +66,7 @@ export const checkingAndHiding: Lesson = {
       heading: 'You don’t have to like what you see',
       paragraphs: [
         'Neither of them has been asked to love their body. That may be a long way off, and it isn’t needed for this.',
+        'At first, dropping a check may leave you more uneasy. Give it a week of tries before you judge, and keep the step small enough to repeat.',
         'The aim is to get some attention back. On a bad body image day, you can think, “It’s loud today,” put on something comfortable, and go where you were going.',
       ],
       picture: {

@@ -11,8 +11,7 @@ export const moreThanABody: Lesson = {
     {
       heading: 'How do you know if it was a good day?',
       paragraphs: [
-        'Answer quickly, before you tidy it up.',
-        'If your answer was about what you ate or how your body felt, you are in a lot of company. The theory behind CBT-E puts this at the centre of eating disorders. A person comes to judge their worth mostly by shape, weight and eating, and by how well they control them.',
+        'If you judge a day by what you ate or how your body felt, you are in plenty of company. The theory behind CBT-E puts this at the centre of eating disorders. A person comes to judge their worth mostly by shape, weight and eating, and by how well they control them.',
         'It isn’t vanity. It can creep up on anyone, and it is a tiring way to live.',
       ],
       picture: {
@@ -21,6 +20,12 @@ export const moreThanABody: Lesson = {
         pillars: ['Shape and eating'],
         alt: 'A roof marked “my worth” tilts on a single pillar, marked “shape and eating”.',
       },
+      answers: [
+        'Why does my worth depend on my weight?',
+        'Why do I care so much about my shape?',
+        'Why do I hate my body?',
+        'Why do I feel fat?',
+      ],
     },
     {
       heading: 'Everything on one pillar',

@@ -25,7 +25,7 @@ export const permissionToRest: Lesson = {
     {
       heading: 'Could you skip it?',
       paragraphs: [
-        'From outside, two people can be doing the same thing. The difference shows on the day they can’t.',
+        'From outside, two people can be doing the same exercise. The difference shows on the day they can’t.',
         'Ask yourself a few things. Do I carry on when I’m ill or hurt? Does what I eat depend on whether I’ve moved? Do I turn down people I love to fit it in? Is it hard just to sit?',
         'This is no test, and it can’t diagnose you. But a yes is worth taking seriously.',
       ],
@@ -40,6 +40,7 @@ export const permissionToRest: Lesson = {
         ],
         alt: 'Chosen movement can be cancelled and stops for pain. Driven movement has to happen and decides what you eat.',
       },
+      answers: ['Is my exercise compulsive?', 'Why can’t I stop exercising?'],
     },
     {
       heading: 'A day off, on purpose',
@@ -53,6 +54,11 @@ export const permissionToRest: Lesson = {
         labels: ['Usual time to go', 'Still resting', 'Guilt tries again'],
         alt: 'A wave of guilt rises at the usual time to exercise and eases during rest. A smaller one follows.',
       },
+      answers: [
+        'Why do I feel guilty when I rest?',
+        'Why do I feel guilty if I don’t exercise?',
+        'Should I eat on rest days?',
+      ],
     },
     {
       heading: 'A note, in case you need one',

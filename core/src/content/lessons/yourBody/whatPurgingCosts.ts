@@ -33,11 +33,17 @@ export const whatPurgingCosts: Lesson = {
         highlight: 2,
         alt: 'Purging can make potassium fall, which puts the rhythm of the heart at risk.',
       },
+      answers: [
+        'Why is purging dangerous?',
+        'What does purging do to my body?',
+        'Is purging bad for my heart?',
+        'Why does potassium matter?',
+      ],
     },
     {
       heading: 'It doesn’t keep its promise',
       paragraphs: [
-        'Purging offers to cancel what you ate. It does not undo eating. In one very small lab study, laxatives made barely any difference to what the body took in from food.',
+        'Purging offers to cancel what you ate. It does not undo eating, and no form of it is safe. In one very small lab study, laxatives made barely any difference to what the body took in from food.',
         'The promise does harm of its own. Say you feel a binge starting and think, “I can fix it afterwards.” Now there is less reason to stop. Later you are drained and ashamed, and the next urge finds you that way.',
       ],
       picture: {
@@ -45,12 +51,18 @@ export const whatPurgingCosts: Lesson = {
         links: ['“I can undo it”', 'Binge or panic', 'Purge', 'Drained, ashamed'],
         alt: 'A loop: the belief that eating can be undone, then a binge or panic, a purge, and feeling drained and ashamed.',
       },
+      answers: [
+        'Does purging work?',
+        'Does purging undo a binge?',
+        'Do laxatives work?',
+        'Why does purging lead to bingeing?',
+      ],
     },
     {
       heading: 'If you swell up when you stop',
       paragraphs: [
         'Some people get swelling after they stop purging. It can be very scary, and it can feel like a reason to go back.',
-        'It is a known effect, and doctors can help with it. Tell one the same day. If you purge often, ask for their support as you stop, so that you aren’t handling this alone.',
+        'It is a known effect, and it needs checking. Tell a doctor the same day. If you purge often, ask for their support as you stop, so that you aren’t handling this alone.',
       ],
       picture: {
         kind: 'scene',
@@ -58,6 +70,7 @@ export const whatPurgingCosts: Lesson = {
         motifs: ['bridge', 'cloud'],
         alt: 'A bridge under a clearing sky.',
       },
+      answers: ['Why am I swollen after stopping purging?'],
     },
     {
       heading: 'What to do, and when',
@@ -87,8 +100,7 @@ export const whatPurgingCosts: Lesson = {
     options: [
       {
         text: 'Yes, because the risk can be hidden at any size',
-        explanation:
-          'Yes. Changes in the blood may give no warning, and a doctor can look for them.',
+        explanation: 'Yes. Feeling fine can’t rule out a problem, and a doctor can look for one.',
         correct: true,
       },
       {
@@ -112,7 +124,7 @@ export const whatPurgingCosts: Lesson = {
       'Ask someone to sit with me while I book a health check',
     ],
   },
-  sources: ['nitsch-2021', 'laxative-study', 'meed-2022'],
+  sources: ['nitsch-2021', 'laxative-study', 'meed-2022', 'fairburn-2003'],
   evidence:
-    'The medical risks are well known and come from a clinical review. The laxative finding is from a study of just seven people.',
+    'The medical risks are well known and come from a clinical review. The laxative finding is from just seven people, and the cycle is therapy theory.',
 };

@@ -54,7 +54,7 @@ export const whenYourBodyNeedsADoctor: Lesson = {
     {
       heading: 'If you have barely been eating',
       paragraphs: [
-        'No food for about a day, or very little for two, needs medical advice today. After more than four days, go to hospital today.',
+        'No food for about a day, or very little for two, needs medical advice today. If it has gone on for more than four days, go to hospital today.',
         'Eating a lot very suddenly after that can cause dangerous shifts in the body’s fluids and salts. Doctors know how to make it safe. Don’t stop eating while you wait. If you get breathless, confused or very weak in the days after eating again, or your heart races, it is an emergency.',
       ],
       picture: {
@@ -64,11 +64,12 @@ export const whenYourBodyNeedsADoctor: Lesson = {
         alt: 'After very little food, get advice today and eat with support.',
       },
       offersHelp: true,
+      answers: ['What is refeeding syndrome?'],
     },
     {
       heading: 'If you have diabetes',
       paragraphs: [
-        'Skipping or cutting insulin is dangerous, even when you feel fine. Tell your diabetes team today. Research shows that others struggle with this too, so you won’t be the first.',
+        'Skipping or cutting insulin is dangerous, even when you feel fine. Tell your diabetes team today. Others struggle with this too, so you won’t be the first.',
         'Missed insulin with vomiting, belly pain, fast or deep breathing, drowsiness or high ketones is an emergency. So is a low blood sugar that is severe or won’t come up.',
       ],
       picture: {
@@ -78,6 +79,7 @@ export const whenYourBodyNeedsADoctor: Lesson = {
         alt: 'A phone beside a door in the morning.',
       },
       offersHelp: true,
+      answers: ['Why is skipping insulin dangerous?'],
     },
     {
       heading: 'And the rest',
