@@ -1,7 +1,7 @@
 import type { UrgeType } from '../../model/records';
 
 export const EMERGENCY_SIGNS = [
-  'Fainting, confusion or being too weak to stand',
+  'Fainting, a seizure, confusion or being too weak to stand',
   'Chest or neck pain, or trouble breathing',
   'A racing, uneven or very slow heartbeat',
   'Any blood, or severe belly pain',
@@ -14,8 +14,7 @@ export const SAME_DAY_ADVICE =
 
 export interface Aftercare {
   kindWord: string;
-  /** Said once, calmly. A purge gets the full list of signs instead. */
-  caution: string | null;
+  caution: string;
   nextMeal: string;
 }
 
@@ -30,7 +29,7 @@ export const AFTERCARE: Record<UrgeType, Aftercare> = {
   purge: {
     kindWord:
       'The urge was very strong, and you’ve been through a lot just now. This doesn’t undo your work. Rest somewhere comfortable, near someone if you can.',
-    caution: null,
+    caution: 'Warning signs can come on later. If you feel unwell, get help straight away.',
     nextMeal:
       'There is nothing more to make up for. Your body needs looking after, so have your next meal or snack as usual. A doctor can help with purging, without blame.',
   },

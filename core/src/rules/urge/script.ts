@@ -2,6 +2,7 @@ import { breathingScript } from '../../content/urge/scripts/breathing';
 import { distractionScript } from '../../content/urge/scripts/distraction';
 import { groundingScript } from '../../content/urge/scripts/grounding';
 import { mealScript } from '../../content/urge/scripts/meal';
+import { practiceLines } from '../../content/urge/scripts/practice';
 import type { Beat, Script } from '../../content/urge/scripts/shape';
 import { surfingScript } from '../../content/urge/scripts/surfing';
 import type { ToolId } from '../../model/records';
@@ -14,6 +15,7 @@ export interface ScriptChoice extends Situation {
   variant: number;
   /** Grounding through the senses, in place of paced breathing. */
   eyesOpen?: boolean;
+  practice?: boolean;
 }
 
 export interface Step {
@@ -65,8 +67,19 @@ function middleLine({ lines, forThisUrge }: Script['middle'], index: number, var
     : lineAt(lines, variant * 7 + round * 2 + (index % 3) / 2);
 }
 
+function practiceSteps({ toolId, eyesOpen = false }: ScriptChoice, lengthSec: number): Step[] {
+  return practiceLines(toolId, eyesOpen).map((text, index, lines) => ({
+    atSec: (index * lengthSec) / lines.length,
+    part: 'middle',
+    title: 'Practice',
+    text,
+  }));
+}
+
 /** Lays a script over `lengthSec`. More time only moves the close: what was read stays as it was. */
 export function buildSteps(choice: ScriptChoice, lengthSec: number): Step[] {
+  if (choice.practice) return practiceSteps(choice, lengthSec);
+
   const { opening, middle, close } = scriptFor(choice);
   const fromBeat = (part: Step['part'], { title, lines }: Beat, atSec: number): Step => ({
     atSec,

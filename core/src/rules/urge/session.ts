@@ -1,5 +1,5 @@
 import { LIMITS } from '../../model/limits';
-import type { CheckIn, LocalStamp, Outcome, ToolId, UrgeType } from '../../model/records';
+import type { CheckIn, LocalStamp, Outcome, ToolId } from '../../model/records';
 import { MINUTE_MS, SECOND_MS } from '../../model/time';
 import { firstMealStage, type MealStage } from './meal';
 import { isFoodFirst, safeTools, suggestedMinutes, type Situation } from './toolOrder';
@@ -23,6 +23,8 @@ export interface SessionStart extends Situation {
   /** Goes up by one with each session, and picks that session's wording. */
   variant: number;
   stamp: LocalStamp;
+  /** A rehearsal from a lesson, with no urge and no record. */
+  practice?: boolean;
 }
 
 /** Time is `elapsedMs` as it stood at `seenAt`, so nothing depends on a timer having fired. */

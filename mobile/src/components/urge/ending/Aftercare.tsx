@@ -1,0 +1,94 @@
+import {
+  AFTERCARE,
+  EMERGENCY_SIGNS,
+  SAME_DAY_ADVICE,
+} from '@companion/core/content/urge/aftercare';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Heading, Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+
+import { NextMealChoice } from '../NextMealChoice';
+import { Spoken } from '../Spoken';
+import type { EndingProps } from './endingProps';
+
+function openMedicalHelp(): void {
+  router.navigate('/help?kind=medical');
+}
+
+function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => void }) {
+  return (
+    <StackScreen
+      title="You first"
+      onBack={onBack}
+      footer={
+        <View className="gap-2">
+          <Button label="Yes, or I’m not sure" onPress={openMedicalHelp} />
+          <Button kind="plain" label="None of these" onPress={onNone} />
+        </View>
+      }
+    >
+      <Card className="gap-2">
+        <Spoken
+          role="heading"
+          variant="heading"
+          text="Thank you for saying. Do you have any of these?"
+        />
+        <View role="list" className="gap-1.5">
+          {EMERGENCY_SIGNS.map((sign) => (
+            <View key={sign} role="listitem" className="flex-row gap-2">
+              <Text aria-hidden tone="muted">
+                •
+              </Text>
+              <Text className="flex-1">{sign}</Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <Notice icon="medkit-outline" text={SAME_DAY_ADVICE} />
+    </StackScreen>
+  );
+}
+
+export function Aftercare({ session, send, onBack }: EndingProps): ReactElement {
+  const { urgeType } = session;
+  const { kindWord, nextMeal, caution } = AFTERCARE[urgeType];
+  const [needsCheck, setNeedsCheck] = useState(urgeType === 'purge');
+  if (needsCheck) return <WarningSigns onBack={onBack} onNone={() => setNeedsCheck(false)} />;
+
+  return (
+    <StackScreen
+      title="Go gently"
+      onBack={onBack}
+      footer={<Button label="Continue" onPress={() => send({ type: 'continue' })} />}
+    >
+      <View className="gap-2 rounded-hero bg-hero p-5">
+        <Icon name="leaf" tone="leaf" size={28} />
+        <Spoken variant="lead" tone="onChrome" text={kindWord} />
+      </View>
+      <Notice icon="medkit-outline" text={caution}>
+        <TextButton label="Get medical help" onPress={openMedicalHelp} />
+      </Notice>
+      <Card>
+        <Heading>Your next meal</Heading>
+        <Text>{nextMeal}</Text>
+        {urgeType === 'restrict' ? (
+          <Button
+            kind="second"
+            label="Try again, with company"
+            onPress={() => send({ type: 'change-tool', toolId: 'eat-regularly' })}
+          />
+        ) : (
+          <NextMealChoice />
+        )}
+      </Card>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { isMealUnderWay } from '@companion/core/rules/urge/meal';
+import { EXTRA_MINUTES } from '@companion/core/rules/urge/session';
+import { isFoodFirst } from '@companion/core/rules/urge/toolOrder';
+import { useState, type ReactElement } from 'react';
+
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
+
+import { IntensityChoice } from '../IntensityChoice';
+import { Spoken } from '../Spoken';
+import type { ToolProps } from '../tools/toolProps';
+import type { EndingProps } from './endingProps';
+
+/** The timer ending must never read as the meal being over, or as a reason to skip it. */
+function MealReminder({ session, send }: ToolProps): ReactElement | null {
+  if (session.toolId === 'eat-regularly') {
+    return isMealUnderWay(session.mealStage) ? (
+      <Notice icon="sunny-outline" text="Not finished eating? There’s no hurry.">
+        <TextButton label="Stay with the meal" onPress={() => send({ type: 'extend' })} />
+      </Notice>
+    ) : null;
+  }
+  return isFoodFirst(session) ? (
+    <Notice icon="sunny-outline" text="If you haven’t eaten yet, that comes next.">
+      <Button
+        kind="second"
+        label="Go on to eating"
+        onPress={() => send({ type: 'change-tool', toolId: 'eat-regularly' })}
+      />
+    </Notice>
+  ) : null;
+}
+
+export function Rating({ session, send, onBack }: EndingProps): ReactElement {
+  const [intensity, setIntensity] = useState<number | null>(null);
+  return (
+    <StackScreen
+      title="And now?"
+      onBack={onBack}
+      footer={
+        <>
+          <Button
+            label="Next"
+            disabled={intensity === null}
+            onPress={() => send({ type: 'rate', intensity })}
+          />
+          <TextButton label="Skip rating" onPress={() => send({ type: 'rate', intensity: null })} />
+        </>
+      }
+    >
+      <MealReminder session={session} send={send} />
+      <Card className="gap-4">
+        <Spoken role="heading" variant="heading" text="How strong is the urge now?" />
+        <IntensityChoice value={intensity} onChange={setIntensity} />
+      </Card>
+      {!isFoodFirst(session) && (
+        <TextButton
+          label={`Stay ${EXTRA_MINUTES} more minutes`}
+          icon="time-outline"
+          onPress={() => send({ type: 'extend' })}
+        />
+      )}
+    </StackScreen>
+  );
+}

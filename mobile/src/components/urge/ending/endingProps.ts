@@ -1,0 +1,3 @@
+import type { ToolProps } from '../tools/toolProps';
+
+export type EndingProps = ToolProps & { onBack: () => void };

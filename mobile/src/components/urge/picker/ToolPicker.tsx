@@ -1,0 +1,115 @@
+import { TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
+import { toolReason, URGE_HINTS } from '@companion/core/content/urge/reasons';
+import { LIMITS } from '@companion/core/model/limits';
+import { URGE_TYPES } from '@companion/core/model/records';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { Slider } from '@/components/ui/Slider';
+import { Heading, Text } from '@/components/ui/Text';
+import type { UrgePicker } from '@/hooks/urge/useUrgePicker';
+import { plural } from '@/utils/plural';
+
+import { Segments } from '../Segments';
+import { NotForEmergencies } from './NotForEmergencies';
+
+const TYPES = URGE_TYPES.map((value) => ({ value, label: URGE_LABELS[value] }));
+const HUNGER_ANSWERS = [
+  { value: 'yes', label: 'Yes' },
+  { value: 'unsure', label: 'Not sure' },
+  { value: 'no', label: 'No' },
+] as const;
+
+export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
+  const { urgeType, intensity, hunger, toolId, minutes, answer } = picker;
+  return (
+    <StackScreen
+      title="Right now"
+      footer={
+        <>
+          <Text tone="muted" className="text-center">
+            {picker.atLimit
+              ? 'You’ve had today’s free session. There is still help on the next page.'
+              : `${TOOL_NAMES[toolId]}, ${plural(minutes, 'minute')}`}
+          </Text>
+          <Button label="Start" onPress={picker.start} />
+        </>
+      }
+    >
+      <Card>
+        <Heading>What’s the urge?</Heading>
+        <Segments
+          label="Kind of urge"
+          options={TYPES}
+          value={urgeType}
+          onChange={(chosen) => answer({ urgeType: chosen })}
+        />
+        <Text tone="muted">{URGE_HINTS[urgeType]}</Text>
+        <View className="mt-1">
+          <View className="flex-row items-center justify-between gap-3">
+            <Heading className="shrink">How strong is it?</Heading>
+            <Text aria-hidden variant="title">
+              {intensity}
+            </Text>
+          </View>
+          <Slider
+            label="Intensity"
+            value={intensity}
+            min={LIMITS.intensityMin}
+            max={LIMITS.intensityMax}
+            onChange={(chosen) => answer({ intensity: chosen })}
+          />
+        </View>
+        {urgeType !== 'restrict' && (
+          <>
+            <Heading>Hungry, or is a meal due?</Heading>
+            <Segments
+              label="Hungry, or is a meal due?"
+              options={HUNGER_ANSWERS}
+              value={hunger}
+              onChange={(chosen) => answer({ hunger: chosen })}
+            />
+          </>
+        )}
+      </Card>
+
+      {urgeType === 'other' && <NotForEmergencies />}
+
+      <Heading>What may help</Heading>
+      <View role="radiogroup" aria-label="Tool" className="gap-2">
+        {picker.tools.map((tool) => (
+          <OptionCard
+            key={tool.toolId}
+            role="radio"
+            label={TOOL_NAMES[tool.toolId]}
+            detail={toolReason(tool, picker)}
+            selected={tool.toolId === toolId}
+            onPress={() => answer({ toolId: tool.toolId })}
+          />
+        ))}
+      </View>
+
+      <Card className="gap-0">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Heading>For how long?</Heading>
+          <Text aria-hidden variant="lead">
+            {plural(minutes, 'minute')}
+          </Text>
+        </View>
+        <Slider
+          label="Minutes"
+          value={minutes}
+          min={LIMITS.sessionMinutesMin}
+          max={LIMITS.sessionMinutesMax}
+          onChange={(chosen) => answer({ minutes: chosen })}
+        />
+      </Card>
+
+      {urgeType !== 'other' && <NotForEmergencies />}
+    </StackScreen>
+  );
+}

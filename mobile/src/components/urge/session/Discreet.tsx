@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { NAVY } from '@/design-system/palette';
+import { useDeviceValue } from '@/hooks/records/useDeviceValue';
+import { EYES_OPEN } from '@/hooks/urge/slots';
+import { useBreath } from '@/hooks/urge/useBreath';
+
+import { Canvas } from '../scenes/Canvas';
+import { Swell } from '../scenes/Swell';
+import type { ToolProps } from '../tools/toolProps';
+
+type DiscreetProps = Pick<ToolProps, 'session'> & { onClose: () => void };
+
+/** For a bus or a shared bed: nothing here says what the app is for. A tap anywhere leaves it. */
+export function Discreet({ session, onClose }: DiscreetProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const [eyesOpen] = useDeviceValue(EYES_OPEN);
+  const { fullness } = useBreath(session, session.toolId === 'paced-breathing' && !eyesOpen);
+  return (
+    <View className="flex-1" style={{ backgroundColor: NAVY[900] }}>
+      <Touchable role="button" label="Leave discreet mode" className="flex-1" onPress={onClose}>
+        <Canvas>
+          {({ width, height }) => (
+            <Swell fullness={fullness} x={width / 2} y={height / 2} size={width / 2} from={0.5}>
+              <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
+                <Circle r={50} fill={NAVY[700]} />
+                <Circle r={34} fill={NAVY[600]} />
+              </Svg>
+            </Swell>
+          )}
+        </Canvas>
+        <View className="absolute left-4 p-2.5" style={{ top: top + 12 }}>
+          <Icon name="close" tone="sea" />
+        </View>
+      </Touchable>
+      <View className="absolute right-4" style={{ top: top + 12 }}>
+        <Touchable
+          role="button"
+          label="Get help now"
+          className="items-center justify-center"
+          onPress={() => router.navigate('/help')}
+        >
+          <Icon name="help-buoy-outline" tone="sea" />
+        </Touchable>
+      </View>
+    </View>
+  );
+}

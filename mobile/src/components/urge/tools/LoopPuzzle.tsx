@@ -1,0 +1,82 @@
+import {
+  createLoopBoard,
+  isJoined,
+  isSolved,
+  turnTile,
+  type LoopBoard,
+} from '@companion/core/rules/urge/loops';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+
+import { Spoken } from '../Spoken';
+import { LoopTile } from './LoopTile';
+
+const FIRST_SIZE = 3;
+const LARGEST_SIZE = 5;
+const SMALLEST_TILE = 44;
+
+function deal(round: number): { round: number; dealt: LoopBoard; turns: number[] } {
+  const dealt = createLoopBoard(Math.min(LARGEST_SIZE, FIRST_SIZE + round), Math.random);
+  return { round, dealt, turns: dealt.tiles.map(() => 0) };
+}
+
+export function LoopPuzzle(): ReactElement {
+  const [{ round, dealt, turns }, setGame] = useState(() => deal(0));
+  const [room, setRoom] = useState(0);
+  const turn = useCallback(
+    (index: number) =>
+      setGame((game) => ({
+        ...game,
+        turns: game.turns.map((count, at) => (at === index ? count + 1 : count)),
+      })),
+    [],
+  );
+
+  const { size } = dealt;
+  const board = { size, tiles: dealt.tiles.map((tile, at) => turnTile(tile, turns[at] ?? 0)) };
+  const solved = isSolved(board);
+  const side = Math.max(SMALLEST_TILE, Math.floor(room / size));
+
+  return (
+    <>
+      <View
+        className="grow items-center justify-center"
+        style={{ minHeight: SMALLEST_TILE * size }}
+        onLayout={({ nativeEvent: { layout } }) => setRoom(Math.min(layout.width, layout.height))}
+      >
+        <View
+          key={round}
+          role="group"
+          aria-label="Puzzle"
+          className="absolute flex-row flex-wrap"
+          style={{ width: side * size }}
+        >
+          {dealt.tiles.map((tile, index) => (
+            <LoopTile
+              key={index}
+              index={index}
+              columns={size}
+              tile={tile}
+              turns={turns[index] ?? 0}
+              side={side}
+              state={solved ? 'solved' : isJoined(board, index) ? 'joined' : 'loose'}
+              onTurn={turn}
+            />
+          ))}
+        </View>
+      </View>
+      <View className="mt-2 min-h-14 flex-row flex-wrap items-center justify-center gap-x-4">
+        <Spoken
+          text={solved ? 'All joined.' : 'Tap to turn the pieces until every line meets another.'}
+          tone="onChromeMuted"
+          className="max-w-64 text-center"
+        />
+        {solved && (
+          <Button kind="second" label="Another one" onPress={() => setGame(deal(round + 1))} />
+        )}
+      </View>
+    </>
+  );
+}

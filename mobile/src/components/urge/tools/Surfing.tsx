@@ -1,0 +1,46 @@
+import { SECOND_MS } from '@companion/core/model/time';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextButton } from '@/components/ui/TextButton';
+
+import { IntensityChoice } from '../IntensityChoice';
+import { OwnWave } from '../OwnWave';
+import { Sea } from '../scenes/Sea';
+import { Guidance } from './Guidance';
+import type { ToolProps } from './toolProps';
+
+export function Surfing({ session, send }: ToolProps): ReactElement {
+  const [checkingIn, setCheckingIn] = useState(false);
+  const close = () => setCheckingIn(false);
+  const marks = [{ atSec: 0, intensity: session.intensityBefore }, ...session.checkIns];
+  return (
+    <>
+      <Sea session={session} />
+      <Guidance session={session}>
+        {!session.practice && (
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <OwnWave marks={marks} lengthSec={session.lengthMs / SECOND_MS} height={52} />
+            </View>
+            <Chip label="Check in" icon="water-outline" onPress={() => setCheckingIn(true)} />
+          </View>
+        )}
+      </Guidance>
+      {checkingIn && (
+        <Dialog title="How strong is it now?" onClose={close}>
+          <IntensityChoice
+            value={null}
+            onChange={(intensity) => {
+              send({ type: 'check-in', intensity });
+              close();
+            }}
+          />
+          <TextButton label="Not now" onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
