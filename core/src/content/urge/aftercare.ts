@@ -31,7 +31,7 @@ export const AFTERCARE: Record<UrgeType, Aftercare> = {
       'The urge was very strong, and you’ve been through a lot just now. This doesn’t undo your work. Rest somewhere comfortable, near someone if you can.',
     caution: 'Warning signs can come on later. If you feel unwell, get help straight away.',
     nextMeal:
-      'There is nothing more to make up for. Your body needs looking after, so have your next meal or snack as usual. A doctor can help with purging, without blame.',
+      'There is nothing to make up for. Your body needs looking after, so have your next meal or snack as usual. A doctor can help with purging, without blame.',
   },
   restrict: {
     kindWord:

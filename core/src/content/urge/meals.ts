@@ -17,12 +17,11 @@ export const MEAL_STAGE_ACTIONS: Record<MealStage, string> = {
   next: 'That’s my plan',
 };
 
-export const NEXT_MEAL_CHOICES = [
-  'Within the hour',
-  'In two or three hours',
-  'At my usual time',
-  'When I wake up',
-] as const;
+/** Waking is offered only at night. By day it would be a plan to go without. */
+export function nextMealChoices(localHour: number): string[] {
+  const isNight = localHour >= 22 || localHour < 5;
+  return ['Soon', isNight ? 'On waking' : 'In 2–3 hours', 'Usual time'];
+}
 
 export const EATING_CAUTIONS = [
   {

@@ -7,8 +7,8 @@ export function firstMealStage(foodFirst: boolean): MealStage {
   return foodFirst ? 'choose' : 'next';
 }
 
-export function mealStageAfter(stage: MealStage): MealStage | null {
-  return MEAL_STAGES[MEAL_STAGES.indexOf(stage) + 1] ?? null;
+export function mealStageBeside(stage: MealStage, direction: 1 | -1): MealStage | null {
+  return MEAL_STAGES[MEAL_STAGES.indexOf(stage) + direction] ?? null;
 }
 
 export function isMealUnderWay(stage: MealStage): boolean {

@@ -133,7 +133,7 @@ function reachMealStage(session: RunningSession, mealStage: MealStage): RunningS
     ...runFor(session, Math.max(leftMs, SHORTEST_MS)),
     mealStage,
     scriptFromMs: session.elapsedMs,
-    hasEaten: session.hasEaten || mealStage === 'after',
+    hasEaten: mealStage === 'after' || (mealStage === 'next' && session.hasEaten),
   };
 }
 

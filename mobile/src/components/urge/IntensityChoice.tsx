@@ -39,7 +39,7 @@ export function IntensityChoice({ value, onChange }: IntensityChoiceProps): Reac
         ))}
       </View>
       <Text tone="muted" className="text-center">
-        0 is gone, 10 is the strongest it gets
+        0 is gone, 10 is the strongest
       </Text>
     </View>
   );

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Heading, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 
 import { NextMealChoice } from '../NextMealChoice';
@@ -39,7 +39,7 @@ function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => vo
         <Spoken
           role="heading"
           variant="heading"
-          text="Thank you for saying. Do you have any of these?"
+          text="Do you have any of these?"
         />
         <View role="list" className="gap-1.5">
           {EMERGENCY_SIGNS.map((sign) => (
@@ -60,35 +60,59 @@ function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => vo
 export function Aftercare({ session, send, onBack }: EndingProps): ReactElement {
   const { urgeType } = session;
   const { kindWord, nextMeal, caution } = AFTERCARE[urgeType];
-  const [needsCheck, setNeedsCheck] = useState(urgeType === 'purge');
-  if (needsCheck) return <WarningSigns onBack={onBack} onNone={() => setNeedsCheck(false)} />;
+  const [page, setPage] = useState<'signs' | 'kind-word' | 'next-meal'>(
+    urgeType === 'purge' ? 'signs' : 'kind-word',
+  );
+
+  if (page === 'signs') return <WarningSigns onBack={onBack} onNone={() => setPage('kind-word')} />;
+
+  if (page === 'kind-word') {
+    return (
+      <StackScreen
+        key={page}
+        title="Go gently"
+        onBack={urgeType === 'purge' ? () => setPage('signs') : onBack}
+        footer={<Button label="Next" onPress={() => setPage('next-meal')} />}
+      >
+        <View className="gap-2 rounded-hero bg-hero p-5">
+          <Icon name="leaf" tone="leaf" size={28} />
+          <Spoken variant="heading" tone="onChrome" text={kindWord} />
+        </View>
+        <Notice icon="medkit-outline" text={caution}>
+          <TextButton label="Get medical help" onPress={openMedicalHelp} />
+        </Notice>
+      </StackScreen>
+    );
+  }
 
   return (
     <StackScreen
-      title="Go gently"
-      onBack={onBack}
-      footer={<Button label="Continue" onPress={() => send({ type: 'continue' })} />}
+      key={page}
+      title="Next meal"
+      onBack={() => setPage('kind-word')}
+      footer={
+        <Button
+          kind={urgeType === 'restrict' ? 'plain' : 'main'}
+          label="Continue"
+          onPress={() => send({ type: 'continue' })}
+        />
+      }
     >
-      <View className="gap-2 rounded-hero bg-hero p-5">
-        <Icon name="leaf" tone="leaf" size={28} />
-        <Spoken variant="lead" tone="onChrome" text={kindWord} />
-      </View>
-      <Notice icon="medkit-outline" text={caution}>
-        <TextButton label="Get medical help" onPress={openMedicalHelp} />
-      </Notice>
-      <Card>
-        <Heading>Your next meal</Heading>
-        <Text>{nextMeal}</Text>
-        {urgeType === 'restrict' ? (
+      <Card className="gap-4">
+        <Spoken variant="lead" text={nextMeal} />
+        {urgeType === 'restrict' && (
           <Button
-            kind="second"
             label="Try again, with company"
             onPress={() => send({ type: 'change-tool', toolId: 'eat-regularly' })}
           />
-        ) : (
-          <NextMealChoice />
         )}
       </Card>
+      {urgeType !== 'restrict' && (
+        <View className="gap-2">
+          <Text variant="heading">When will that be?</Text>
+          <NextMealChoice />
+        </View>
+      )}
     </StackScreen>
   );
 }

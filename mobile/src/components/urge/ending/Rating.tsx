@@ -11,31 +11,13 @@ import { TextButton } from '@/components/ui/TextButton';
 
 import { IntensityChoice } from '../IntensityChoice';
 import { Spoken } from '../Spoken';
-import type { ToolProps } from '../tools/toolProps';
 import type { EndingProps } from './endingProps';
-
-/** The timer ending must never read as the meal being over, or as a reason to skip it. */
-function MealReminder({ session, send }: ToolProps): ReactElement | null {
-  if (session.toolId === 'eat-regularly') {
-    return isMealUnderWay(session.mealStage) ? (
-      <Notice icon="sunny-outline" text="Not finished eating? There’s no hurry.">
-        <TextButton label="Stay with the meal" onPress={() => send({ type: 'extend' })} />
-      </Notice>
-    ) : null;
-  }
-  return isFoodFirst(session) ? (
-    <Notice icon="sunny-outline" text="If you haven’t eaten yet, that comes next.">
-      <Button
-        kind="second"
-        label="Go on to eating"
-        onPress={() => send({ type: 'change-tool', toolId: 'eat-regularly' })}
-      />
-    </Notice>
-  ) : null;
-}
 
 export function Rating({ session, send, onBack }: EndingProps): ReactElement {
   const [intensity, setIntensity] = useState<number | null>(null);
+  const midMeal = session.toolId === 'eat-regularly' && isMealUnderWay(session.mealStage);
+  const beforeMeal = !midMeal && isFoodFirst(session);
+  const extend = () => send({ type: 'extend' });
   return (
     <StackScreen
       title="And now?"
@@ -51,16 +33,30 @@ export function Rating({ session, send, onBack }: EndingProps): ReactElement {
         </>
       }
     >
-      <MealReminder session={session} send={send} />
+      {/* The timer ending must never read as the meal being over, or as a reason to skip it. */}
+      {midMeal && (
+        <Notice icon="sunny-outline" text="Not finished eating? There’s no hurry.">
+          <TextButton label="Stay with the meal" onPress={extend} />
+        </Notice>
+      )}
+      {beforeMeal && (
+        <Notice icon="sunny-outline" text="If you haven’t eaten yet, that comes next.">
+          <Button
+            kind="second"
+            label="Go on to eating"
+            onPress={() => send({ type: 'change-tool', toolId: 'eat-regularly' })}
+          />
+        </Notice>
+      )}
       <Card className="gap-4">
         <Spoken role="heading" variant="heading" text="How strong is the urge now?" />
         <IntensityChoice value={intensity} onChange={setIntensity} />
       </Card>
-      {!isFoodFirst(session) && (
+      {!midMeal && !beforeMeal && (
         <TextButton
           label={`Stay ${EXTRA_MINUTES} more minutes`}
           icon="time-outline"
-          onPress={() => send({ type: 'extend' })}
+          onPress={extend}
         />
       )}
     </StackScreen>

@@ -15,9 +15,9 @@ const LARGEST = 340;
 
 // Drawn on navy in both themes.
 const RINGS = [
-  { share: 1, from: 0.42, turnDeg: 22, startDeg: 0, fill: GREEN[500], opacity: 0.4 },
-  { share: 0.76, from: 0.48, turnDeg: -22, startDeg: 45, fill: GREEN[400], opacity: 0.5 },
-  { share: 0.5, from: 0.6, turnDeg: 22, startDeg: 0, fill: GREEN[200], opacity: 0.65 },
+  { share: 1, from: 0.42, turnDeg: 22, startDeg: 0, fill: GREEN[500], fillOpacity: 0.4 },
+  { share: 0.76, from: 0.48, turnDeg: -22, startDeg: 45, fill: GREEN[400], fillOpacity: 0.5 },
+  { share: 0.5, from: 0.6, turnDeg: 22, startDeg: 0, fill: GREEN[200], fillOpacity: 0.65 },
 ];
 
 /** Rings of leaves that open on the in-breath and fold on the out-breath. */

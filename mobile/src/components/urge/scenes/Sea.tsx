@@ -18,6 +18,7 @@ import type { ToolProps } from '../tools/toolProps';
 import { Canvas, type Size } from './Canvas';
 import { Glow } from './Glow';
 import { Stars } from './Stars';
+import { MOVING_LAYER } from './Swell';
 
 const DRIFT_MS = 48_000;
 
@@ -48,9 +49,9 @@ function Wave({ width, height, swell, fullness, drift }: WaveProps): ReactElemen
   const half = width / 2;
   const outline = `M0 ${crest}q${half / 2} ${-crest} ${half} 0${`t${half} 0`.repeat(3)}V${depth}H0Z`;
   return (
-    <Animated.View style={[{ position: 'absolute', top: level * height - crest }, moving]}>
+    <Animated.View style={[MOVING_LAYER, { top: level * height - crest }, moving]}>
       <Svg width={width * 2} height={depth}>
-        <Path d={outline} fill={swell.fill} opacity={swell.opacity} />
+        <Path d={outline} fill={swell.fill} fillOpacity={swell.opacity} />
       </Svg>
     </Animated.View>
   );

@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
+
+/** A browser repaints a moving layer on every frame unless it is told to keep it as a texture. */
+export const MOVING_LAYER: ViewStyle = {
+  position: 'absolute',
+  ...Platform.select({ web: { willChange: 'transform' } }),
+};
 
 type SwellProps = {
   fullness: SharedValue<number>;
@@ -35,7 +42,7 @@ export function Swell({
   });
   const box = { left: x - size / 2, top: y - size / 2, width: size, height: size };
   return (
-    <Animated.View testID="breathing-shape" style={[{ position: 'absolute' }, box, breathing]}>
+    <Animated.View testID="breathing-shape" style={[MOVING_LAYER, box, breathing]}>
       {children}
     </Animated.View>
   );

@@ -1,67 +1,85 @@
 import { MEAL_STAGES } from '@companion/core/rules/urge/meal';
 import type { ReactElement } from 'react';
-import Svg, { Ellipse, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { GREEN } from '@/design-system/palette';
+import { GREEN, NAVY, ORANGE } from '@/design-system/palette';
 import { useBreath } from '@/hooks/urge/useBreath';
 
 import type { ToolProps } from '../tools/toolProps';
 import { Canvas } from './Canvas';
-import { Glow } from './Glow';
+import { Disc } from './Disc';
 import { Stars } from './Stars';
+import { Swell } from './Swell';
 
-/** One stone for each stage of the meal: across and down. */
-const STONES = [
-  [0.16, 0.84],
-  [0.34, 0.76],
-  [0.52, 0.79],
-  [0.69, 0.71],
-  [0.85, 0.66],
+/** One lamp for each stage of the meal: where it stands, across and down, and how near it is. */
+const LAMPS = [
+  [0.14, 0.79, 1],
+  [0.33, 0.72, 0.92],
+  [0.52, 0.7, 0.84],
+  [0.7, 0.65, 0.76],
+  [0.86, 0.58, 0.68],
 ] as const;
 
-/** A light that keeps the member company from stone to stone across the hills. */
+// A lamp is drawn 100 tall, from its foot at the origin.
+const LAMP_FRAME = 'M-2 0V-66H-9V-70H9V-66H2V0ZM-15-90L0-102L15-90Z';
+const LAMP_GLASS = 'M-8-70L-12-90H12L8-70Z';
+const LIGHT_HEIGHT = 0.8;
+
+function Hills({ width, height }: { width: number; height: number }): ReactElement {
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox="0 0 100 100"
+      preserveAspectRatio="none"
+      style={{ position: 'absolute' }}
+    >
+      <Path d="M0 46C14 32 30 32 48 44S82 40 100 30V100H0Z" fill={GREEN[800]} />
+      <Path d="M0 58C20 48 36 62 58 54S86 44 100 47V100H0Z" fill={GREEN[700]} />
+      <Path d="M0 70C24 60 44 68 64 60S90 52 100 53V100H0Z" fill={GREEN[600]} />
+      <Path
+        d="M0 88C16 82 26 76 44 75S80 66 100 57V60C82 72 70 80 52 83S26 94 18 100H0Z"
+        fill={GREEN[300]}
+      />
+    </Svg>
+  );
+}
+
+/** A path over the hills. Each lamp is lit as the member reaches it, and the latest breathes. */
 export function Trail({ session }: Pick<ToolProps, 'session'>): ReactElement {
   const { fullness } = useBreath(session, false);
   const reached = MEAL_STAGES.indexOf(session.mealStage);
-  const [across, down] = STONES[reached] ?? STONES[0];
+  const [across, down, near] = LAMPS[reached] ?? LAMPS[0];
   return (
     <Canvas>
       {({ width, height }) => {
-        const size = Math.min(height * 0.6, width * 0.32);
-        const stone = size * 0.17;
+        const tall = Math.min(height * 0.42, width * 0.3);
         return (
           <>
-            <Stars width={width} height={height} />
-            <Svg
-              width={width}
-              height={height}
-              viewBox="0 0 100 100"
-              preserveAspectRatio="none"
-              style={{ position: 'absolute' }}
-            >
-              <Path d="M0 50C14 36 30 36 48 48S82 44 100 34V100H0Z" fill={GREEN[800]} />
-              <Path d="M0 62C20 52 36 66 58 58S86 48 100 52V100H0Z" fill={GREEN[700]} />
-              <Path d="M0 74C24 64 44 72 64 64S90 56 100 58V100H0Z" fill={GREEN[600]} />
-            </Svg>
-            <Svg width={width} height={height} style={{ position: 'absolute' }}>
-              {STONES.map(([x, y], index) => (
-                <Ellipse
-                  key={x}
-                  cx={x * width}
-                  cy={y * height}
-                  rx={stone}
-                  ry={stone * 0.38}
-                  fill={index <= reached ? GREEN[100] : GREEN[400]}
-                  opacity={index <= reached ? 1 : 0.6}
-                />
-              ))}
-            </Svg>
-            <Glow
+            <Stars width={width} height={height * 0.6} />
+            <Hills width={width} height={height} />
+            <Swell
               fullness={fullness}
               x={across * width}
-              y={down * height - size * 0.36}
-              size={size}
-            />
+              y={down * height - tall * near * LIGHT_HEIGHT}
+              size={tall * near * 1.3}
+              from={0.45}
+            >
+              <Disc colour={ORANGE[50]} opacity={0.1} />
+              <Disc colour={ORANGE[50]} opacity={0.14} share={0.74} />
+              <Disc colour={ORANGE[50]} opacity={0.2} share={0.5} />
+            </Swell>
+            <Svg width={width} height={height} style={{ position: 'absolute' }}>
+              {LAMPS.map(([x, y, scale], index) => (
+                <G
+                  key={x}
+                  transform={`translate(${x * width} ${y * height}) scale(${(tall * scale) / 100})`}
+                >
+                  <Path d={LAMP_GLASS} fill={index <= reached ? ORANGE[200] : NAVY[500]} />
+                  <Path d={LAMP_FRAME} fill={NAVY[900]} />
+                </G>
+              ))}
+            </Svg>
           </>
         );
       }}

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,6 +11,7 @@ import { EYES_OPEN } from '@/hooks/urge/slots';
 import { useBreath } from '@/hooks/urge/useBreath';
 
 import { Canvas } from '../scenes/Canvas';
+import { Disc } from '../scenes/Disc';
 import { Swell } from '../scenes/Swell';
 import type { ToolProps } from '../tools/toolProps';
 
@@ -27,11 +27,9 @@ export function Discreet({ session, onClose }: DiscreetProps): ReactElement {
       <Touchable role="button" label="Leave discreet mode" className="flex-1" onPress={onClose}>
         <Canvas>
           {({ width, height }) => (
-            <Swell fullness={fullness} x={width / 2} y={height / 2} size={width / 2} from={0.5}>
-              <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
-                <Circle r={50} fill={NAVY[700]} />
-                <Circle r={34} fill={NAVY[600]} />
-              </Svg>
+            <Swell fullness={fullness} x={width / 2} y={height / 2} size={width * 0.6} from={0.5}>
+              <Disc colour={NAVY[700]} />
+<Disc colour={NAVY[600]} share={0.68} />
             </Swell>
           )}
         </Canvas>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Heading, Text } from '@/components/ui/Text';
 import { useElapsedSec, useStep } from '@/hooks/urge/useElapsed';
+import { useIsCramped } from '@/hooks/urge/useIsCramped';
 
 import { Spoken } from '../Spoken';
 
@@ -38,6 +39,7 @@ export function Guidance({
   quiet,
   children,
 }: GuidanceProps): ReactElement {
+  const cramped = useIsCramped();
   const step = useStep(session, eyesOpen);
   return (
     <View className="-mt-6 gap-2 rounded-t-sheet bg-page px-5 pb-2 pt-5">
@@ -50,7 +52,7 @@ export function Guidance({
       <Spoken
         testID="step"
         text={step?.text ?? ''}
-        variant={quiet ? 'body' : 'heading'}
+        variant={quiet ? 'body' : cramped ? 'lead' : 'heading'}
         className={quiet ? 'min-h-[72px]' : 'min-h-[84px]'}
       />
       {children}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useIdeas } from '@/hooks/urge/useIdeas';
+import { useIsCramped } from '@/hooks/urge/useIsCramped';
 
 import { Firefly } from '../scenes/Firefly';
 import { Spoken } from '../Spoken';
@@ -16,6 +17,7 @@ import type { ToolProps } from './toolProps';
 export function IdeaDeck({ session }: Pick<ToolProps, 'session'>): ReactElement {
   const ideas = useIdeas(session);
   const [adjusting, setAdjusting] = useState(false);
+  const cramped = useIsCramped();
   const { idea, isFavourite, surroundings } = ideas;
   return (
     <>
@@ -23,9 +25,9 @@ export function IdeaDeck({ session }: Pick<ToolProps, 'session'>): ReactElement 
       <Spoken
         testID="idea"
         text={idea?.text ?? 'You’ve hidden every idea that fits. Bring them back, or add your own.'}
-        variant="title"
+        variant={cramped ? 'lead' : 'title'}
         tone="onChrome"
-        className="min-h-24 text-center"
+        className={`text-center ${cramped ? 'min-h-14' : 'min-h-24'}`}
       />
       {idea && (
         <View className="mt-2 flex-row items-center gap-3">

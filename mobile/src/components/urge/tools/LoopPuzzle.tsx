@@ -67,11 +67,11 @@ export function LoopPuzzle(): ReactElement {
           ))}
         </View>
       </View>
-      <View className="mt-2 min-h-14 flex-row flex-wrap items-center justify-center gap-x-4">
+      <View className="-mb-2 mt-1 min-h-[50px] flex-row flex-wrap items-center justify-center gap-x-4">
         <Spoken
-          text={solved ? 'All joined.' : 'Tap to turn the pieces until every line meets another.'}
+          text={solved ? 'All joined.' : 'Tap the tiles to join every line.'}
           tone="onChromeMuted"
-          className="max-w-64 text-center"
+          className="text-center"
         />
         {solved && (
           <Button kind="second" label="Another one" onPress={() => setGame(deal(round + 1))} />

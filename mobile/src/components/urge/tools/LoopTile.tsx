@@ -1,5 +1,6 @@
 import { DOWN, LEFT, RIGHT, turnTile, UP, type Tile } from '@companion/core/rules/urge/loops';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
@@ -62,6 +63,7 @@ export const LoopTile = memo(function LoopTile({
       label={`${place}: ${points.join(' and ')}${state === 'loose' ? '' : ', joined'}`}
       onPress={() => state !== 'solved' && onTurn(index)}
     >
+      <View className="absolute bottom-px left-px right-px top-px rounded-bubble bg-hero" />
       <Animated.View style={turning}>
         <Svg width={side} height={side} viewBox="-50 -50 100 100">
           <Path d={outline(tile)} fill="none" stroke={COLOURS[state]} strokeWidth={10} />

@@ -1,5 +1,5 @@
 import { EATING_CAUTIONS, MEAL_STAGE_ACTIONS } from '@companion/core/content/urge/meals';
-import { mealStageAfter } from '@companion/core/rules/urge/meal';
+import { mealStageBeside, type MealStage } from '@companion/core/rules/urge/meal';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -35,28 +35,28 @@ function Cautions(): ReactElement {
 
 export function Meal({ session, send }: ToolProps): ReactElement {
   const { mealStage, hasEaten, practice } = session;
-  const following = mealStageAfter(mealStage);
+  const reach = (stage: MealStage | null) =>
+    send(stage ? { type: 'reach-meal-stage', mealStage: stage } : { type: 'finish' });
+  const onlyPlanning = mealStage === 'next' && !hasEaten;
   return (
     <>
       <Trail session={session} />
       <Guidance session={session}>
         {mealStage === 'next' && <NextMealChoice />}
-        <Button
-          className="mt-1"
-          label={MEAL_STAGE_ACTIONS[mealStage]}
-          onPress={() =>
-            send(
-              following ? { type: 'reach-meal-stage', mealStage: following } : { type: 'finish' },
-            )
-          }
-        />
-        {(mealStage === 'choose' || practice) && <Cautions />}
-        {mealStage === 'next' && !hasEaten && !practice && (
-          <TextButton
-            label="I’d like to eat now"
-            onPress={() => send({ type: 'reach-meal-stage', mealStage: 'choose' })}
+        <View className="-mb-2 mt-1">
+          <Button
+            label={MEAL_STAGE_ACTIONS[mealStage]}
+            onPress={() => reach(mealStageBeside(mealStage, 1))}
           />
-        )}
+          {mealStage === 'choose' || practice ? (
+            <Cautions />
+          ) : (
+            <TextButton
+              label={onlyPlanning ? 'I’d like to eat now' : 'Go back a step'}
+              onPress={() => reach(onlyPlanning ? 'choose' : mealStageBeside(mealStage, -1))}
+            />
+          )}
+        </View>
       </Guidance>
     </>
   );
