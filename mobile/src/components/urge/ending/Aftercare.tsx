@@ -36,11 +36,7 @@ function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => vo
       }
     >
       <Card className="gap-2">
-        <Spoken
-          role="heading"
-          variant="heading"
-          text="Do you have any of these?"
-        />
+        <Spoken role="heading" variant="heading" text="Do you have any of these?" />
         <View role="list" className="gap-1.5">
           {EMERGENCY_SIGNS.map((sign) => (
             <View key={sign} role="listitem" className="flex-row gap-2">

@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/navigation/StackScreen';
 import { Card, TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/urge/useIsCramped';
 
 import { OwnWave } from '../OwnWave';
 import { Spoken } from '../Spoken';
@@ -18,13 +19,14 @@ const CHOICES = ['rode_out', 'partly', 'acted'] as const;
 /** The three answers look alike on purpose: none is the right one to give. */
 export function OutcomeChoice({ session, send, onBack }: EndingProps): ReactElement {
   const { urgeType, intensityBefore, intensityAfter } = session;
+  const cramped = useIsCramped();
   const endSec = Math.max(1, session.elapsedMs / SECOND_MS);
   return (
     <StackScreen title="How it went" onBack={onBack}>
       {intensityAfter !== null && (
-        <Card>
+        <Card className={cramped ? 'gap-1 py-3' : undefined}>
           <OwnWave
-            height={72}
+            height={cramped ? 36 : 72}
             lengthSec={endSec}
             marks={[
               { atSec: 0, intensity: intensityBefore },
@@ -35,7 +37,7 @@ export function OutcomeChoice({ session, send, onBack }: EndingProps): ReactElem
           <Text>{describeChange(urgeType, intensityBefore, intensityAfter)}</Text>
         </Card>
       )}
-      <Spoken role="heading" variant="heading" text="What happened? Any answer is okay." />
+      <Spoken role="heading" variant="heading" text="Any answer is okay" />
       <View className="gap-2">
         {CHOICES.map((outcome) => {
           const label = outcomeLabel(urgeType, outcome);

@@ -2,6 +2,7 @@ import { isMealUnderWay } from '@companion/core/rules/urge/meal';
 import { EXTRA_MINUTES } from '@companion/core/rules/urge/session';
 import { isFoodFirst } from '@companion/core/rules/urge/toolOrder';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
@@ -23,14 +24,10 @@ export function Rating({ session, send, onBack }: EndingProps): ReactElement {
       title="And now?"
       onBack={onBack}
       footer={
-        <>
-          <Button
-            label="Next"
-            disabled={intensity === null}
-            onPress={() => send({ type: 'rate', intensity })}
-          />
-          <TextButton label="Skip rating" onPress={() => send({ type: 'rate', intensity: null })} />
-        </>
+<View className="flex-row items-center gap-6">
+<TextButton label="Skip rating" className="shrink" onPress={() => send({ type: 'rate', intensity: null })} />
+<Button label="Next" className="grow" disabled={intensity === null} onPress={() => send({ type: 'rate', intensity })} />
+</View>
       }
     >
       {/* The timer ending must never read as the meal being over, or as a reason to skip it. */}
@@ -49,7 +46,7 @@ export function Rating({ session, send, onBack }: EndingProps): ReactElement {
         </Notice>
       )}
       <Card className="gap-4">
-        <Spoken role="heading" variant="heading" text="How strong is the urge now?" />
+        <Spoken role="heading" variant="heading" text="How strong is it now?" />
         <IntensityChoice value={intensity} onChange={setIntensity} />
       </Card>
       {!midMeal && !beforeMeal && (

@@ -29,7 +29,7 @@ export function Discreet({ session, onClose }: DiscreetProps): ReactElement {
           {({ width, height }) => (
             <Swell fullness={fullness} x={width / 2} y={height / 2} size={width * 0.6} from={0.5}>
               <Disc colour={NAVY[700]} />
-<Disc colour={NAVY[600]} share={0.68} />
+              <Disc colour={NAVY[600]} share={0.68} />
             </Swell>
           )}
         </Canvas>

@@ -9,21 +9,22 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useIsCramped } from '@/hooks/urge/useIsCramped';
 
 import { Spoken } from '../Spoken';
 import { LoopTile } from './LoopTile';
 
 const FIRST_SIZE = 3;
-const LARGEST_SIZE = 5;
 const SMALLEST_TILE = 44;
 
-function deal(round: number): { round: number; dealt: LoopBoard; turns: number[] } {
-  const dealt = createLoopBoard(Math.min(LARGEST_SIZE, FIRST_SIZE + round), Math.random);
+function deal(round: number, largest: number): { round: number; dealt: LoopBoard; turns: number[] } {
+  const dealt = createLoopBoard(Math.min(largest, FIRST_SIZE + round), Math.random);
   return { round, dealt, turns: dealt.tiles.map(() => 0) };
 }
 
 export function LoopPuzzle(): ReactElement {
-  const [{ round, dealt, turns }, setGame] = useState(() => deal(0));
+  const largest = useIsCramped() ? 4 : 5;
+  const [{ round, dealt, turns }, setGame] = useState(() => deal(0, largest));
   const [room, setRoom] = useState(0);
   const turn = useCallback(
     (index: number) =>
@@ -74,7 +75,7 @@ export function LoopPuzzle(): ReactElement {
           className="text-center"
         />
         {solved && (
-          <Button kind="second" label="Another one" onPress={() => setGame(deal(round + 1))} />
+          <Button kind="second" label="Another one" onPress={() => setGame(deal(round + 1, largest))} />
         )}
       </View>
     </>

@@ -63,7 +63,7 @@ export const LoopTile = memo(function LoopTile({
       label={`${place}: ${points.join(' and ')}${state === 'loose' ? '' : ', joined'}`}
       onPress={() => state !== 'solved' && onTurn(index)}
     >
-      <View className="absolute bottom-px left-px right-px top-px rounded-bubble bg-hero" />
+      <View className="absolute inset-0.5 rounded-bubble bg-hero" />
       <Animated.View style={turning}>
         <Svg width={side} height={side} viewBox="-50 -50 100 100">
           <Path d={outline(tile)} fill="none" stroke={COLOURS[state]} strokeWidth={10} />
