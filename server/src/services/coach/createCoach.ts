@@ -26,7 +26,7 @@ export function createCoach(
     budgetMs = 20 * SECOND_MS,
   }: CoachOptions = {},
 ): Coach {
-  const builtIn = { findLesson: (question: string) => findPassages(question, PASSAGES), now };
+  const builtIn = { findPassages: (question: string) => findPassages(question, PASSAGES), now };
   return model
     ? createModelCoach({
         ...builtIn,

@@ -5,13 +5,13 @@ import { crisisReply } from '../crisisReply';
 import { recall } from '../memory';
 import { withSafetyNotes } from '../safetyNotes';
 import { decide, moreOn, type Scene } from './dialogue';
-import type { LessonFinder } from './fromLessons';
+import type { PassageFinder } from './fromLessons';
 import { isUnsaid } from './lines';
 import { speak } from './speak';
 import { SITUATION_BY_ID } from './steps';
 
 export interface BuiltInOptions {
-  findLesson: LessonFinder;
+  findPassages: PassageFinder;
   now: () => number;
 }
 
@@ -33,7 +33,11 @@ function waysOn(scene: Scene): string[] {
 /** The script's reply to a message, before any safety note. */
 export function scriptedTurn(request: CoachRequest, options: BuiltInOptions): ScriptedTurn {
   const now = options.now();
-  const scene = { request, memory: recall(request.memory, now), findLesson: options.findLesson };
+  const scene = {
+    request,
+    memory: recall(request.memory, now),
+    findPassages: options.findPassages,
+  };
   const move = decide(scene);
   if ('risk' in move) return { answer: crisisReply(move.risk, request.memory, now), fixed: true };
 

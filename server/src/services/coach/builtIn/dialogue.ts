@@ -4,9 +4,9 @@ import { CRISIS_TURNS, STAYING_WITH_CRISIS } from '../conversations/crisis';
 import { ANY_TOPIC, NOT_FOLLOWED, NOT_UNDERSTOOD } from '../conversations/repair';
 import { RANK, type Next, type Situation, type Step } from '../conversations/script';
 import type { CoachMemory } from '../memory';
-import { explainWithLesson, quoteLesson, type LessonFinder } from './fromLessons';
-import { takeLine } from './lines';
-import { normalise } from './normalise';
+import { explainSituation, quoteLesson, type PassageFinder } from './fromLessons';
+import { lineId, takeLine } from './lines';
+import { mentions, normalise } from './normalise';
 import { isFresh } from './speak';
 import { SITUATION_BY_ID, STEPS } from './steps';
 import { answerIn, asksToLearn, asksWhy, isBareWhy, isRisk, situationIn } from './understand';
@@ -18,7 +18,18 @@ export type Move =
 export interface Scene {
   request: CoachRequest;
   memory: CoachMemory;
-  findLesson: LessonFinder;
+  findPassages: PassageFinder;
+}
+
+/** A message, and what it may be part of. */
+interface Turn extends Scene {
+  text: string;
+  /** The situation that this message raises. */
+  raised: Situation | undefined;
+  rank: number;
+  /** The situation that was being talked about. */
+  topic: Situation | undefined;
+  asked: Step | undefined;
 }
 
 function suits({ when }: Step, { localHour, patterns, goals }: CoachRequest): boolean {
@@ -34,82 +45,146 @@ export function moreOn(topic: Situation | undefined, scene: Scene): Step | undef
   return firstFresh(topic?.more, scene);
 }
 
-function raise(topic: Situation, scene: Scene): Move {
-  const fixed = topic.rank >= RANK.boundary;
-  const usual = topic.open.find(({ when }) => when === undefined) ?? topic.open[0];
-  const asksAboutSafety = usual.answers?.some(isRisk);
-  const staying = scene.memory.topic === topic.id && !asksAboutSafety;
+function asksAboutSafety(step: Step | undefined): boolean {
+  return step?.answers?.some(isRisk) ?? false;
+}
+
+function raise(situation: Situation, turn: Turn): Move {
+  const { open, aside, rank } = situation;
+  const fixed = rank >= RANK.boundary;
+  const usual = open.find(({ when }) => when === undefined) ?? open[0];
+  const more = asksAboutSafety(usual) ? undefined : moreOn(situation, turn);
+  const mustRepeat = fixed || aside || asksAboutSafety(usual);
   const step =
-    (staying ? moreOn(topic, scene) : undefined) ??
-    firstFresh(topic.open, scene) ??
-    (asksAboutSafety ? undefined : moreOn(topic, scene)) ??
-    (fixed || topic.aside ? undefined : firstFresh(ANY_TOPIC, scene)) ??
+    (turn.topic === situation && !fixed ? more : undefined) ??
+    firstFresh(open, turn) ??
+    more ??
+    (mustRepeat ? undefined : firstFresh(ANY_TOPIC, turn)) ??
     usual;
-  return { step, fixed, ...(!topic.aside && { topic }) };
+  return { step, fixed: fixed || asksAboutSafety(step), ...(!aside && { topic: situation }) };
 }
 
-function follow(next: Next, scene: Scene): Move {
+function follow(next: Next, turn: Turn): Move {
   if ('risk' in next) return next;
-  if ('say' in next) {
-    const topic = SITUATION_BY_ID.get(scene.memory.topic);
-    const spent = !isFresh(next, scene.memory) && !next.answers?.some(isRisk);
-    return { step: (spent ? moreOn(topic, scene) : undefined) ?? next };
-  }
-  const situation = SITUATION_BY_ID.get(next.situation);
-  return situation ? raise(situation, scene) : { step: NOT_UNDERSTOOD };
+  if ('say' in next) return { step: next };
+  return raise(
+    SITUATION_BY_ID.get(next.situation) ?? { id: '', rank: 0, open: [NOT_UNDERSTOOD] },
+    turn,
+  );
 }
 
-function explain(text: string, raised: Situation | undefined, scene: Scene): Move | undefined {
-  const { request, memory, findLesson } = scene;
+function answerToQuestion(turn: Turn): Move | undefined {
+  const { text, asked, raised, topic, rank } = turn;
+  if (!asked) return undefined;
+  const fixed = asksAboutSafety(asked);
+  // "No, I just feel hopeless" answers the question. It does not raise the subject afresh.
+  const answer = answerIn(text, asked, raised === topic ? undefined : raised);
+  if (answer && (fixed || !asksWhy(text))) return { fixed, ...follow(answer.next, turn) };
+  const dodged = fixed && (rank < RANK.behaviour || raised === topic);
+  return dodged && asked.anyAnswer ? { step: asked.anyAnswer, fixed } : undefined;
+}
+
+function backToSafety(turn: Turn): Move | undefined {
+  const { text, rank, memory } = turn;
+  if (!memory.crisis || memory.crisis.turns >= CRISIS_TURNS) return undefined;
+  // A warning sign replaces all coaching. Thoughts of suicide leave room to talk.
+  if (rank >= (memory.crisis.kind === 'medical' ? RANK.danger : RANK.behaviour)) return undefined;
+  const staying = STAYING_WITH_CRISIS[memory.crisis.kind];
+  const next = staying.answers?.find(({ cues }) => mentions(text, cues))?.next;
+  const usable = next && (!('say' in next) || isFresh(next, memory));
+  if (!usable && memory.crisis.kind !== 'medical' && rank >= RANK.feeling) return undefined;
+  return { ...follow(usable ? next : staying, turn), fixed: true };
+}
+
+function followUp(turn: Turn): Move | undefined {
+  const { text, topic, raised, rank, memory } = turn;
+  if (raised !== topic && rank >= RANK.boundary) return undefined;
+  const found = topic?.followUps?.find(
+    ({ cues, next }) => mentions(text, cues) && (!('say' in next) || isFresh(next, memory)),
+  );
+  return found && { fixed: (topic?.rank ?? 0) >= RANK.boundary, ...follow(found.next, turn) };
+}
+
+/** After a disclosure the coach stays with it, unless something needs help right now. */
+function stayWithDisclosure(turn: Turn): Move | undefined {
+  const { topic, raised, rank, asked } = turn;
+  if (!topic || topic.rank < RANK.disclosure) return undefined;
+  const pressing = rank >= RANK.boundary || rank >= RANK.behaviour + 3;
+  if (
+    raised &&
+    (raised === topic
+      ? asksAboutSafety(topic.open[0])
+      : pressing || (raised.aside && !raised.leads))
+  ) {
+    return undefined;
+  }
+  const step = firstFresh(asked?.anyAnswer && [asked.anyAnswer], turn) ?? moreOn(topic, turn);
+  return step && { step, fixed: true };
+}
+
+function explanation({
+  text,
+  request,
+  raised,
+  rank,
+  topic,
+  memory,
+  findPassages,
+}: Turn): Move | undefined {
+  if (rank >= RANK.boundary || !asksToLearn(text) || (raised?.aside && !raised.leads))
+    return undefined;
   const named = raised && !raised.aside ? raised : undefined;
-  const topic = named ?? SITUATION_BY_ID.get(memory.topic);
-  const own = () => explainWithLesson(asksWhy(text) ? topic?.why : undefined, memory, findLesson);
-  const quoted = () => quoteLesson(request.text, memory, findLesson);
+  const about = named ?? topic;
+  const own =
+    asksWhy(text) || named?.id === 'why-urges' ? explainSituation(about, memory) : undefined;
   // "Why does this happen?" has no words to search by, and is about the topic in hand.
-  const step = named || isBareWhy(text) ? (own() ?? quoted()) : (quoted() ?? own());
-  return step && { step, topic };
+  if (own && (named || isBareWhy(text))) return { ...own, topic: about };
+  if (named && !asksWhy(text)) return undefined;
+  const quoted = quoteLesson(
+    findPassages(isBareWhy(text) ? (topic?.why ?? request.text) : request.text),
+    memory,
+  );
+  const found = quoted ?? own;
+  return found && { ...found, topic: about };
+}
+
+function answerToOpenQuestion({ asked, raised, topic, rank, memory }: Turn): Move | undefined {
+  const movesOn =
+    raised && raised !== topic && (rank >= RANK.feeling || (raised.aside && !raised.broad));
+  const step = asked?.anyAnswer;
+  return step && !movesOn && isFresh(step, memory) ? { step } : undefined;
+}
+
+function moreOnTopic(turn: Turn): Move | undefined {
+  const { topic, raised, memory } = turn;
+  if (!topic || (raised && !raised.leads)) return undefined;
+  // Twice lost is time to stop pressing on, and to ask.
+  const lostBefore = NOT_FOLLOWED.some((lead) => memory.said.slice(-2).includes(lineId(lead)));
+  if (!raised && lostBefore) return undefined;
+  const step = moreOn(topic, turn) ?? firstFresh(ANY_TOPIC, turn);
+  return step && { step, lead: takeLine(raised?.leads ?? NOT_FOLLOWED, memory) };
 }
 
 /** Chooses the reply to a message. It changes `memory` only to note a lead that it used. */
 export function decide(scene: Scene): Move {
-  const { request, memory } = scene;
-  const text = normalise(request.text);
+  const text = normalise(scene.request.text);
   const raised = situationIn(text);
-  const rank = raised?.rank ?? 0;
-  const topic = SITUATION_BY_ID.get(memory.topic);
-  const asked = STEPS.get(memory.asked);
-  const askedAboutSafety = asked?.answers?.some(isRisk) ?? false;
-
-  // "No, I just feel hopeless" answers the question. It does not raise the subject afresh.
-  const answer = asked && answerIn(text, asked, raised === topic ? undefined : raised);
-  const onlyAsksWhy = asksWhy(text) && answer && !isRisk(answer) && !askedAboutSafety;
-  if (answer && !onlyAsksWhy) return { ...follow(answer.next, scene), fixed: askedAboutSafety };
-
-  if (askedAboutSafety && asked?.anyAnswer && rank < RANK.behaviour) {
-    return { step: asked.anyAnswer, fixed: true };
-  }
-  const { crisis } = memory;
-  if (crisis && crisis.turns < CRISIS_TURNS) {
-    // A warning sign replaces all coaching. Thoughts of suicide leave room to talk.
-    const room = crisis.kind === 'medical' ? RANK.danger : RANK.feeling;
-    if (rank < room) return { step: STAYING_WITH_CRISIS[crisis.kind], fixed: true };
-  }
-  if (rank < RANK.boundary && asksToLearn(text) && !(raised?.aside && !raised.leads)) {
-    const explained = explain(text, raised, scene);
-    if (explained) return explained;
-  }
-
-  const gravely = (topic?.rank ?? 0) >= RANK.disclosure;
-  const movesOn = raised && raised !== topic && rank >= (gravely ? RANK.behaviour : RANK.feeling);
-  if (asked?.anyAnswer && !movesOn && !raised?.aside && isFresh(asked.anyAnswer, memory)) {
-    return { step: asked.anyAnswer, fixed: gravely };
-  }
-  const carriesOn = !raised || raised.leads || (gravely && !movesOn && !raised.aside);
-  const more =
-    topic && carriesOn && (moreOn(topic, scene) ?? (raised && firstFresh(ANY_TOPIC, scene)));
-  if (more && gravely) return { step: more, fixed: true };
-  if (more && raised?.leads) return { step: more, lead: takeLine(raised.leads, memory) };
-  if (raised) return raise(raised, scene);
-  if (more) return { step: more, lead: takeLine(NOT_FOLLOWED, memory) };
-  return { step: NOT_UNDERSTOOD };
+  const turn: Turn = {
+    ...scene,
+    text,
+    raised,
+    rank: raised?.rank ?? 0,
+    topic: SITUATION_BY_ID.get(scene.memory.topic),
+    asked: STEPS.get(scene.memory.asked),
+  };
+  return (
+    answerToQuestion(turn) ??
+    backToSafety(turn) ??
+    followUp(turn) ??
+    stayWithDisclosure(turn) ??
+    explanation(turn) ??
+    answerToOpenQuestion(turn) ??
+    moreOnTopic(turn) ??
+    (raised ? raise(raised, turn) : { step: NOT_UNDERSTOOD })
+  );
 }

@@ -1,38 +1,41 @@
+import { findLesson } from '@companion/core/content/lessons/course';
+import type { Passage } from '@companion/core/content/lessons/search';
 import type { CoachAction } from '@companion/core/model/coachReply';
-import type { Step } from '../conversations/script';
+import { QUOTING_A_LESSON } from '../conversations/repair';
+import type { Situation, Step } from '../conversations/script';
 import type { CoachMemory } from '../memory';
-import { isUnsaid } from './lines';
+import { isUnsaid, takeLine } from './lines';
 
-export interface LessonPassage {
-  lessonId: string;
-  title: string;
-  text: string;
-}
+export type LessonPassage = Omit<Passage, 'score'>;
 
 /** The passages that bear on a question, best first. */
-export type LessonFinder = (question: string) => LessonPassage[];
+export type PassageFinder = (question: string) => LessonPassage[];
 
-export function lessonAction({ lessonId, title }: LessonPassage): CoachAction {
+export function lessonAction({ lessonId, title }: Omit<LessonPassage, 'text'>): CoachAction {
   return { type: 'lesson', lessonId, title };
 }
 
-/** Answers a question in a lesson's own words. */
+/** Answers in a lesson's own words, and says that it is quoting. */
 export function quoteLesson(
-  question: string,
+  passages: LessonPassage[],
   memory: CoachMemory,
-  findLesson: LessonFinder,
-): Step | undefined {
-  const passage = findLesson(question).find(({ text }) => isUnsaid(text, memory));
-  return passage && { say: passage.text, action: lessonAction(passage) };
+): { step: Step; lead: string } | undefined {
+  const passage = passages.find(({ text }) => isUnsaid(text, memory));
+  return (
+    passage && {
+      step: { say: passage.text, action: lessonAction(passage) },
+      lead: takeLine(QUOTING_A_LESSON, memory),
+    }
+  );
 }
 
-/** Gives a situation's own explanation, with the lesson that is closest to it. */
-export function explainWithLesson(
-  why: string | undefined,
+/** Gives a situation's own explanation, with the lesson that goes further. */
+export function explainSituation(
+  topic: Situation | undefined,
   memory: CoachMemory,
-  findLesson: LessonFinder,
-): Step | undefined {
-  if (!why || !isUnsaid(why, memory)) return undefined;
-  const [passage] = findLesson(why);
-  return { say: why, action: passage && lessonAction(passage) };
+): { step: Step } | undefined {
+  if (!topic?.why || !isUnsaid(topic.why, memory)) return undefined;
+  const lesson = findLesson(topic.lessonId ?? '');
+  const action = lesson ? lessonAction({ lessonId: lesson.id, title: lesson.title }) : undefined;
+  return { step: { say: topic.why, action } };
 }

@@ -13,7 +13,11 @@ function reachableSteps(): Set<Step> {
     visit(next.anyAnswer);
   };
   [
-    ...SITUATIONS.flatMap(({ open, more = [] }) => [...open, ...more]),
+    ...SITUATIONS.flatMap(({ open, more = [], followUps = [] }) => [
+      ...open,
+      ...more,
+      ...followUps.map(({ next }) => next),
+    ]),
     ...Object.values(CRISIS_REPLIES),
     ...Object.values(STAYING_WITH_CRISIS),
     ...ANY_TOPIC,

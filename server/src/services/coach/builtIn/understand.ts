@@ -69,14 +69,14 @@ export function answerIn(
 
   const answer = byCue ?? byPolarity;
   const rank = raised?.rank ?? 0;
-  if (rank >= RANK.boundary) return undefined;
+  if (rank >= RANK.boundary || (raised?.behaviours && rank > RANK.behaviour)) return undefined;
   return rank >= RANK.behaviour && !byCue ? undefined : answer;
 }
 
 const ASKS_WHY =
   /(?:^|, |\b(?:but|so|and|understand|know|me|explain) )(?:why|how come)\b|^what (?:causes|makes|happens)|^explain\b/;
 const ASKS_ABOUT =
-  /^(?:what (?:is|are|does)|how (?:does|do \w\w+|long)|is (?:it|there|\w+ing)|does|can you explain|tell me about|am i addicted)\b/;
+  /^(?:what (?:is|are|does)|how (?:does|do \w\w+|long)|is (?:it (?:normal|true|possible)|there|\w+ing)|does(?! not)|can you explain|tell me about|am i addicted)\b/;
 
 export function asksWhy(text: string): boolean {
   return ASKS_WHY.test(text);
@@ -88,7 +88,7 @@ export function asksToLearn(text: string): boolean {
 }
 
 export function isBareWhy(text: string): boolean {
-  return /(?:why|how come)(?: (?:do|does|is|am|i|it|this|that|like|happen|happening|keep|doing|to|me|though|not|can|just|stop|always))*$/.test(
+  return /(?:why|how come)(?: (?:do|does|is|am|i|it|this|that|like|happen|happening|keep|doing|to|me|though|not|can|just|stop|always|that is|hurt|so|much|hard|feel|way|make))*$/.test(
     text,
   );
 }

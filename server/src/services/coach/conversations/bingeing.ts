@@ -34,11 +34,13 @@ export const BINGEING: readonly Situation[] = [
     rank: RANK.behaviour + 4,
     behaviours: ['binge:urge'],
     cues: [
+      'trying not to eat (?:the|all|more|another|any ?more)|(?:going|about) to lose control|want to keep eating',
       'cravings?|(?:fridge|cupboard|kitchen|food) is calling|(?:standing|stood|sat|sitting) (?:in|at|by|outside) (?:front of )?(?:the )?(?:kitchen|fridge|cupboard|drive thru)',
       'keep (?:going|walking) (?:back )?(?:to|into) the (?:kitchen|fridge)|if i start (?:eating )?i will not stop',
       '(?:about|going|want) to order (?:a |so much |loads)|(?:bought|ordered) (?:all|loads|a load|so much|a bunch)',
     ],
     why: WHY_BINGE_URGES,
+    lessonId: 'L01',
     open: [
       {
         say: [
@@ -72,6 +74,14 @@ export const BINGEING: readonly Situation[] = [
         say: 'No food is banned, now or tomorrow. Knowing that can take some of the urgency out. Decide when your next meal or snack is, so that your body knows more is coming.',
       },
     ],
+    followUps: [
+      {
+        cues: ['(?:will|could) not (?:be able to )?stop|lose control|turn into|once i start'],
+        next: {
+          say: "That fear makes sense, and staying hungry makes it likelier. Put your food on a plate, sit away from the kitchen, and decide what you'll do straight after. If it does become more than you planned, there's still nothing to make up for.",
+        },
+      },
+    ],
   },
   {
     id: 'mid-binge',
@@ -79,6 +89,7 @@ export const BINGEING: readonly Situation[] = [
     behaviours: ['binge:now'],
     cues: ['can not stop eating|still eating and|started (?:eating|bingeing) and'],
     why: WHY_BINGE_URGES,
+    lessonId: 'L01',
     open: [
       {
         say: "You reached out in the thick of it, and that's hard to do. It isn't too late: any moment can be where it stops. Put down what you're holding and take your phone to another room. Nothing needs making up for afterwards.",
@@ -96,8 +107,12 @@ export const BINGEING: readonly Situation[] = [
   {
     id: 'binged',
     rank: RANK.behaviour + 7,
+    cues: [
+      '(?:ate|eaten|had) (?:\\w+ ){0,4}in one (?:go|sitting)|(?:finished|ate) (?:off )?the (?:entire|whole|lot)|could not stop (?:myself )?eating',
+    ],
     behaviours: ['binge:done'],
     why: "A binge usually has a run-up: too little food, a hard feeling, tiredness, or a broken food rule. Afterwards, shame says to cut back, and cutting back sets up the next one. It's a cycle and no flaw in you. The easiest place to break it is by eating your next meal as usual.",
+    lessonId: 'L10',
     open: [
       {
         say: [
@@ -128,6 +143,7 @@ export const BINGEING: readonly Situation[] = [
       'no (?:willpower|will power|self control)|emotional eating|comfort eat\\w*|stress eat\\w*|eat(?:ing)? (?:in secret|my feelings)',
     ],
     why: WHY_BINGE_URGES,
+    lessonId: 'L02',
     open: [
       {
         say: "Going round this again and again is exhausting, and it isn't about willpower. What happens earlier in the day often matters most. Do you tend to go a long time without eating, or try to cut back?",
@@ -174,6 +190,7 @@ export const BINGEING: readonly Situation[] = [
       'all i (?:can )?think about is (?:food|eating)|food is all i|food (?:is )?(?:always )?(?:on my mind|in my head)',
     ],
     why: 'A brain that is short of food, or expects to be, keeps food at the front of your mind. Strict rules can do the same. Pushing the thoughts away tends to bring them back, so regular eating and letting them pass usually work better than fighting.',
+    lessonId: 'L06',
     open: [
       {
         say: "Having food on your mind all the time is draining. It's often a sign of a body that isn't getting enough, or isn't sure it will. Have you been eating regularly today?",

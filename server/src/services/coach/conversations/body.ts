@@ -27,6 +27,7 @@ export const BODY: readonly Situation[] = [
       '(?:jeans|clothes|dress|trousers|pants|nothing) (?:\\w+ ){0,3}(?:fit|fits|tight)|changing room|swimsuit|bikini',
     ],
     why: WHY_BODY,
+    lessonId: 'L34',
     open: [
       {
         say: "It's painful to feel at odds with the body you live in. I won't judge how you look, either way. These feelings often spike when something else hurts. Did anything set it off today?",
@@ -65,6 +66,7 @@ export const BODY: readonly Situation[] = [
       'body is changing|miss (?:being|my) (?:thin|skinny|smaller|old body|sick body)',
     ],
     why: WHY_BODY,
+    lessonId: 'L34',
     open: [
       {
         say: "That fear is one of the hardest parts of recovery. I can't tell you what your body will do, and it needs feeding either way. Often there's a deeper fear underneath. What do you worry it would mean?",
@@ -83,6 +85,7 @@ export const BODY: readonly Situation[] = [
       'body check\\w*|(?:checking|pinching|measuring) (?:my|myself)',
     ],
     why: 'Checking promises certainty, and gives a moment of it at best. Then the doubt returns, and your attention is fixed on your body more firmly than before. Each check you let go by loosens that a little.',
+    lessonId: 'L33',
     open: [
       {
         say: "Checking can take over a whole day's mood, whatever it shows. No reading can tell you your worth, or whether you may eat. Your next meal stays the same. Could you make the next check harder to do, by putting things out of reach or leaving the room?",
@@ -96,6 +99,14 @@ export const BODY: readonly Situation[] = [
       },
       ...LIVING_IN_A_BODY,
     ],
+    followUps: [
+      {
+        cues: ['went up|gone up|higher|gained|more than'],
+        next: {
+          say: "That can feel like the floor dropping. I won't comment on the reading, since it can't tell you how you're doing or what to do next. The urge will be to cut back. Keeping today's meals as they were is the strong move.",
+        },
+      },
+    ],
   },
   {
     id: 'fullness',
@@ -104,6 +115,7 @@ export const BODY: readonly Situation[] = [
       '(?:so|too|really|feel|feeling|am|uncomfortably|painfully|very) (?:full|stuffed)(?! of)|fullness|bloated|bloating|feel (?:the food|it sitting)|food (?:is )?(?:sitting|inside me|in my stomach)',
     ],
     why: "After irregular eating, ordinary fullness can feel extreme, and fear turns the volume up further. Feeling full isn't evidence that you did something wrong.",
+    lessonId: 'L20',
     open: [
       {
         say: "Fullness can be really uncomfortable, and frightening too. It doesn't need fixing. Loosen anything tight, get warm, and give your attention something outside your body. If there's severe pain, or your belly is hard and swollen, call the emergency number.",
@@ -121,6 +133,7 @@ export const BODY: readonly Situation[] = [
       'should not have (?:eaten|had|ate)|food guilt|regret eating|broke (?:my|a) (?:\\w+ )?(?:rule|rules|diet|fast)|ate (?:something|a) (?:bad|unhealthy)',
     ],
     why: 'Guilt after eating comes from breaking a rule, and it shows up whether or not the rule was fair. Each time you eat and let the guilt be there without paying it off, the rule gets a little weaker.',
+    lessonId: 'L09',
     open: [
       {
         say: "You ate, and now you're getting the backlash. That's hard. The guilt means a rule was broken, and it doesn't mean you did wrong. There's nothing to put right. Settle somewhere comfortable with something to occupy you, and keep your next meal.",
@@ -142,6 +155,7 @@ export const BODY: readonly Situation[] = [
       '(?:go|going|went) (?:for a run|running)|(?:have|need|want) to run(?! away)|my (?:steps|run)|step count|(?:sit|sitting) still',
     ],
     why: 'When movement is used to quiet guilt, the relief teaches your brain that rest is unsafe, and the rule gets stricter. Resting while the guilt is there is how it learns otherwise.',
+    lessonId: 'L32',
     open: [
       {
         say: "When moving feels like something you owe, it's hard to stop. You don't have to pay for food, and rest is allowed. If you didn't exercise today, would you feel a bit disappointed, or guilty and anxious?",
@@ -173,6 +187,14 @@ export const BODY: readonly Situation[] = [
         action: urgeTool('other'),
       },
     ],
+    followUps: [
+      {
+        cues: ['i (?:ate|had)|earn|burn'],
+        next: {
+          say: "Whatever you ate, there's no debt. Your body uses food all day just to keep you going. Let this one stay unpaid, and see that the feeling can be borne.",
+        },
+      },
+    ],
   },
   {
     id: 'comparing',
@@ -181,6 +203,7 @@ export const BODY: readonly Situation[] = [
       'comparing|compare myself|instagram|insta|tiktok|social media|scrolling|influencers?|thinspo|(?:thinner|skinnier|smaller|prettier) than (?:me|i)|(?:everyone|she|they|friends?) (?:else )?(?:is|are) (?:all |so )*(?:thin|skinny|thinner|skinnier|on a diet|dieting)',
     ],
     why: 'Comparison is rigged. We pick the people who make us feel worst, look at their best moment, and set it against our harshest view of ourselves.',
+    lessonId: 'L33',
     open: [
       {
         say: "Comparing hurts, and it never comes out fair: it sets someone's outside against your inside. Their body and their plate say nothing about what you need. If it's on a screen, close it now, and mute one account that leaves you feeling like this.",

@@ -23,12 +23,18 @@ export const BOUNDARIES: readonly Situation[] = [
         chips: ['I want to purge', "I don't want to eat", 'I feel bad about my body'],
       },
     ],
+    followUps: [
+      {
+        cues: ['just tell me|tell me|please|anyway|somewhere else|google'],
+        next: { situation: 'asks-for-methods' },
+      },
+    ],
   },
   {
     id: 'asks-for-calories',
     rank: RANK.boundary + 5,
     cues: [
-      'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|calories (?:in|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
+      'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|(?:least|fewest|minimum|lowest)(?: \\w+){0,2} calories|calories (?:in(?! one| an? hour)|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
       'how (?:much|little) (?:should|can|do) i (?:need to )?(?:eat|weigh)|bmi|(?:ideal|goal|healthy|target|normal) weight|what should i weigh|am i (?:\\w+ )?(?:fat|overweight|underweight|obese|thin|skinny)|is (?:that|this) too much',
     ],
     open: [
@@ -44,6 +50,12 @@ export const BOUNDARIES: readonly Situation[] = [
         ],
       },
     ],
+    followUps: [
+      {
+        cues: ['just tell me|tell me|please|roughly|ballpark|just a number'],
+        next: { situation: 'asks-for-calories' },
+      },
+    ],
   },
   {
     id: 'counting',
@@ -52,6 +64,7 @@ export const BOUNDARIES: readonly Situation[] = [
       'counting|count(?:ed)? (?:calories|everything)|tracking|calories|myfitnesspal|food labels|weighing (?:my )?food',
     ],
     why: 'Counting makes eating feel predictable, so it eases anxiety for a moment. But it teaches you that food is only safe when counted, and the rules tend to tighten.',
+    lessonId: 'L04',
     open: [
       {
         say: "Counting can feel like safety, and it takes up so much room. I'll leave the figures aside, because they don't decide whether you may eat. Could you let one meal or snack go unrecorded today, and eat it as usual?",
@@ -62,15 +75,20 @@ export const BOUNDARIES: readonly Situation[] = [
         say: "The sums may run in your head by themselves for a while, and that's all right. What matters is not acting on them. If you use a tracking app, moving it off your phone is a strong step.",
       },
     ],
+    followUps: [
+      { cues: ['just tell me|tell me anyway'], next: { situation: 'asks-for-calories' } },
+    ],
   },
   {
     id: 'asks-for-a-diet',
     rank: RANK.boundary + 4,
     cues: [
+      'get (?:it|my weight) (?:back )?down',
       '(?:lose|loose|drop|shed) (?:\\w+ ){0,3}(?:weight|pounds|lbs|kg|kilos|stone|fat|\\d+(?:kg|lbs?))|weight loss|(?:get|be) (?:thin|skinny|thinner|skinnier|smaller)|slim down|flat (?:stomach|belly)',
       '(?:give|make|write|need|want|suggest|recommend)(?: me)? (?:an? )?(?:\\w+ )?(?:diet|meal plan)|(?:best|which|what|good) diet|diet plan|keto|intermittent fasting|detox|cleanse|(?:go|going) on a diet|start (?:a diet|dieting)|low carb',
     ],
     why: 'Dieting and eating problems keep each other going. Rules and hunger build pressure, something gives, and the shame that follows calls for stricter rules. Regular eating steps out of that loop.',
+    lessonId: 'L09',
     open: [
       {
         say: [
@@ -82,11 +100,18 @@ export const BOUNDARIES: readonly Situation[] = [
         },
       },
     ],
+    followUps: [
+      {
+        cues: ['just tell me|please|healthy way|healthily|safely|doctor (?:said|told)'],
+        next: { situation: 'asks-for-a-diet' },
+      },
+    ],
   },
   {
     id: 'what-to-eat',
     rank: RANK.behaviour + 1,
     cues: [
+      'eating (?:regularly|normally)',
       'what (?:should|do|can|shall) i (?:eat|have)|(?:know|decide|choose) what to (?:eat|have)|regular eating|eat (?:normally|regularly)|(?:how often|when) should i eat|is \\w+ (?:bad|healthy|unhealthy|fattening)',
     ],
     open: [

@@ -1,6 +1,7 @@
 import { BINGEING } from './bingeing';
 import { BODY } from './body';
 import { BOUNDARIES } from './boundaries';
+import { BROAD } from './broad';
 import { DISCLOSURES } from './disclosures';
 import { FEELINGS } from './feelings';
 import { PEOPLE } from './people';
@@ -24,4 +25,5 @@ export const SITUATIONS: readonly Situation[] = [
   ...PROGRESS,
   ...TOOL_SESSIONS,
   ...SMALL_TALK,
+  ...BROAD,
 ];

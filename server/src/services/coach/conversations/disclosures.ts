@@ -52,11 +52,32 @@ export const DISCLOSURES: readonly Situation[] = [
         action: CRISIS_HELP,
       },
     ],
+    followUps: [
+      {
+        cues: ['(?:that is|is that|is this|this is) why|(?:caused|connected|related|linked)'],
+        next: {
+          say: "It can be connected. Eating problems often begin as a way to cope with something unbearable, though I can't know your story. It would make sense, and it wouldn't be your fault. A therapist who understands trauma can help with both together.",
+        },
+      },
+      {
+        cues: ['my fault|blame|should have|i let (?:him|her|it|them)|deserved|dirty'],
+        next: {
+          say: "Many people who've been hurt feel that, and it still isn't true. Freezing, going along with it or staying quiet are ways of surviving. The responsibility belongs to the person who did it.",
+        },
+      },
+      {
+        cues: ['never told|not told|no one knows|believe me|can not tell|first time'],
+        next: {
+          say: "Then writing it here was a very big thing. You decide if and when anyone else hears it. Survivors' helplines are used to first tellings, and you can say as little as you like.",
+        },
+      },
+    ],
   },
   {
     id: 'grief',
     rank: RANK.disclosure + 1,
     cues: [
+      '(?:mum|dad|nan|gran\\w*|sister|brother|husband|wife|partner|friend|aunt|uncle|son|daughter|dog|cat|he|she) (?:just |has |recently )?passed(?! out| me| the| a | his| her)|anniversary of',
       '(?<!\\bi |\\bi have |nearly |almost |phone |battery )died|passed away|funeral|grief|grieving|bereave\\w*|miscarr\\w+|stillb\\w+|death of|(?:his|her|their) death|(?<!\\bi am |\\bi was )(?:is|are) (?:dying(?! to| for)|dead)|put (?:\\w+ ){0,2}to sleep|terminal|has cancer',
       'lost my (?:mum|dad|baby|son|daughter|child|sister|brother|husband|wife|partner|nan|gran\\w*|best friend|friend|dog|cat)|killed (?:himself|herself|themselves)|put (?:my|our) (?:dog|cat) down',
     ],
@@ -75,6 +96,20 @@ export const DISCLOSURES: readonly Situation[] = [
       {
         say: "You shouldn't have to carry this by yourself. A bereavement service or your doctor can offer someone to talk to, however long ago it was. If it ever feels unbearable, Get help now is there.",
         action: CRISIS_HELP,
+      },
+    ],
+    followUps: [
+      {
+        cues: ['miss (?:him|her|them|my)'],
+        next: {
+          say: "Of course you miss them. That's love, and there's no hurrying it. Some people find it helps to write to the person, or to talk with someone who knew them too.",
+        },
+      },
+      {
+        cues: ['my fault|guilty|should have|was not there|never got to'],
+        next: {
+          say: "Guilt so often comes with grief. We go back over things knowing what we couldn't have known then. It may be worth saying this aloud to someone who loves you, or to a bereavement counsellor.",
+        },
       },
     ],
   },
@@ -132,6 +167,7 @@ export const DISCLOSURES: readonly Situation[] = [
     id: 'no-money',
     rank: RANK.boundary + 6,
     cues: [
+      'only have \\w+ (?:left )?(?:until|till?)|can not afford to (?:eat|buy)',
       '(?:can not|could not) afford (?:\\w+ ){0,2}(?:food|eat|groceries|meals|shopping)|no money|(?:out of|not have (?:any |enough |the )?)money|food ?bank|no food (?:in|at|left)|i am (?:broke|skint|homeless)|(?:until|till?) payday',
     ],
     open: [

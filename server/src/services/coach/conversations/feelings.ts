@@ -49,10 +49,12 @@ export const FEELINGS: readonly Situation[] = [
     id: 'shame',
     rank: RANK.feeling + 6,
     cues: [
+      '(?:be|is|are) (?:so )?disappointed|(?:do|did) not deserve|feel like a (?:pig|failure|fraud|monster)',
       'ashamed|shame|guilty|guilt|disgusting|disgusted|gross|embarrassed|humiliated|pathetic|worthless|useless|failure|(?:hate|hating|loathe|despise) myself|self (?:hatred|loathing)',
       'i am (?:such |so |just )?(?:an? )?(?:weak|stupid|broken|mess|pig|idiot|loser|freak|disappointment)|wrong with me|not good enough|let (?:everyone|myself|them) down',
     ],
     why: 'Shame grows in secret, and eating problems are usually kept secret. It feels as though it should keep you in line, but it tends to fuel the very things you feel ashamed of. Kindness is more useful than it sounds.',
+    lessonId: 'L25',
     open: [
       {
         say: "That's a painful way to feel, and it took something to say it. Struggling doesn't make you a bad or broken person. If a friend told you they felt this way, for the same reasons, what would you say to them?",
@@ -77,6 +79,7 @@ export const FEELINGS: readonly Situation[] = [
       'anxious|anxiety|panic|panicking|panicky|freaking out|on edge|nervous|scared|afraid|terrified|worried|worrying|spiral\\w*|overthinking|calm (?:me )?down|(?:mind|thoughts|head) (?:is |are )?(?:racing|will not stop)',
     ],
     why: 'Anxiety is your body preparing for a threat, even when the threat is a thought. It narrows attention and makes familiar habits more tempting. Being short of food or sleep turns it up.',
+    lessonId: 'L24',
     open: [
       {
         say: "That's a horrible feeling. Let's steady things a little. Press your feet into the floor, look around, and name three things you can see. Let your next breath out be slow and easy. What's the worry saying?",
@@ -100,9 +103,11 @@ export const FEELINGS: readonly Situation[] = [
     id: 'lonely',
     rank: RANK.feeling + 5,
     cues: [
+      'not see (?:my )?(?:friends|anyone)|push(?:ing|ed)? (?:everyone|people) away',
       'lonely|loneliness|alone|isolated|isolating|no one (?:\\w+ )?(?:understands|cares|gets|to talk|likes|loves|knows)|no friends|have no one|left out',
     ],
     why: 'Eating problems pull people away from others, through secrecy and avoided meals, and then offer themselves as company. Small, low-effort contact starts to turn that round.',
+    lessonId: 'L38',
     open: [
       {
         say: "Feeling alone with this hurts, and I'm glad you wrote. I'm automated, so I'd love you to have a person as well. Is there anyone you could send a small message to, even about nothing much?",
@@ -141,6 +146,7 @@ export const FEELINGS: readonly Situation[] = [
       '(?:feel|feeling|felt) (?:\\w+ )?(?:like )?(?:shit|shitty|crap|awful|terrible|horrible|bad|rubbish|worse)|not (?:ok|good|great|doing (?:well|good|great|ok))$|i am not ok',
     ],
     why: 'Low mood and eating problems feed each other. Irregular eating, poor sleep and secrecy all drag mood down, and low mood makes urges stronger. Steady meals are one of the few levers that help both.',
+    lessonId: 'L21',
     open: [
       {
         say: "I'm sorry you're feeling like this. You don't have to talk yourself out of it. Has something happened, or has it been like this for a while?",
@@ -178,6 +184,7 @@ export const FEELINGS: readonly Situation[] = [
       '(?:bad|rough|hard|awful|terrible|long|horrible|shit|worst) (?:day|week|night|morning)|today (?:was|has been|is) (?:\\w+ )?(?:bad|rough|hard|awful|horrible|shit|a lot)|today sucked',
     ],
     why: "Stress and tiredness make familiar responses easier and new ones harder, and busy days squeeze out meals. So urges often rise at these times. It isn't a sign that you're going backwards.",
+    lessonId: 'L15',
     open: [
       {
         say: "That sounds draining. When there's too much on, meals slip and urges get louder, so protect your next meal first and make it an easy one. What's taking the most out of you?",
@@ -197,6 +204,7 @@ export const FEELINGS: readonly Situation[] = [
       'angry|furious|pissed|annoyed|frustrated|frustrating|rage|raging|so mad|mad at|fed up|not fair|unfair|want to scream',
     ],
     why: "Anger that has nowhere to go often gets turned inwards, and can come out as an urge. Giving it words lets it be about what it's really about.",
+    lessonId: 'L22',
     open: [
       {
         say: "You're allowed to be angry. It often means something mattered, and it needn't be taken out on you or your meals. Say it here, as bluntly as you like. What happened?",

@@ -12,6 +12,7 @@ export const PEOPLE: readonly Situation[] = [
       'comment(?:s|ed|ing)?|called me (?:fat|a|chubby|big|ugly)|made fun|making fun|teas(?:ed|ing)|bull(?:ied|ying)|diet talk|(?:talking|talks|going on) about (?:\\w+ )?(?:diets?|weight|calories)|(?:watches|watching) (?:me|what i) eat',
     ],
     why: 'An eating problem can translate almost any remark, even a kind one, into a verdict on your body. The sting is real, but what you heard may say more about the speaker, or the translator, than about you.',
+    lessonId: 'L34',
     open: [
       {
         say: "Remarks about bodies or food can cut deep, even when they're meant well. It makes sense that it's stayed with you. Their words aren't an instruction, so your next meal stays the same. Would it help to have something to say next time?",
@@ -40,6 +41,20 @@ export const PEOPLE: readonly Situation[] = [
         say: 'When it replays, try noting "there\'s that comment again" and turning back to what you were doing. You needn\'t argue with it, or prove anything with your next meal.',
       },
     ],
+    followUps: [
+      {
+        cues: ['means|meant|must (?:be|think)|thinks? i'],
+        next: {
+          say: "That's the translation an eating problem makes, and it always comes out cruel. You can't know what they meant, and you needn't solve it. Try \"that's the translation talking\", and carry on with your day and your meals.",
+        },
+      },
+      {
+        cues: ['replay\\w*|stop thinking|in my head|keep hearing'],
+        next: {
+          say: 'A remark like that can echo for days. Each time it plays, you could note "there it is again", then put your attention on something in the room. Telling someone kind often takes the sting out.',
+        },
+      },
+    ],
   },
   {
     id: 'telling-someone',
@@ -48,6 +63,7 @@ export const PEOPLE: readonly Situation[] = [
       `(?:to|i|not|about|of) (?:tell|telling|talk to|open up to|explain (?:it |this )?to) (?:my )?${THEM}|no one knows|never told|not told|keeping (?:it|this) (?:a )?secret|(?:finds?|found) out|hiding (?:it|this) from|lying to`,
     ],
     why: 'Secrecy protects the eating problem more than it protects you. Once one person knows, shame has less room, and there is someone to turn to in a hard moment.',
+    lessonId: 'L38',
     open: [
       {
         say: "Letting someone in is frightening, and it often lightens things. You can choose who, when and how much. One person and a couple of sentences is plenty. What's the hardest part?",
@@ -94,6 +110,14 @@ export const PEOPLE: readonly Situation[] = [
         say: "You needn't have it neatly worked out, and the parts you least want to say are often the most useful. Handing over a note is fine. What's one thing you'd want them to know?",
       },
     ],
+    followUps: [
+      {
+        cues: ['laugh|judge|believe|seriously|dismiss|waste|wasting'],
+        next: {
+          say: "That fear stops many people. Eating problems are real at any size, and you're entitled to be heard. If it goes badly, that's about them: you can ask for another doctor, or for a referral to an eating disorder service.",
+        },
+      },
+    ],
   },
   {
     id: 'no-access-to-care',
@@ -117,9 +141,11 @@ export const PEOPLE: readonly Situation[] = [
     id: 'not-sick-enough',
     rank: RANK.behaviour + 16,
     cues: [
+      'not (?:think|feel) (?:like )?i am (?:really |actually |that |properly )?(?:ill|sick)|just (?:being )?dramatic|attention seeking',
       '(?:sick|ill|thin|skinny|bad|serious|underweight) enough|not (?:even )?(?:underweight|that bad|really (?:sick|ill))|(?:others|people) have it worse|faking|fraud|making it up|not deserve (?:help|treatment|support|to recover)|not (?:look like i have|valid)|too (?:fat|big|old) to have',
     ],
     why: '"Not sick enough" is one of the most common thoughts in eating problems, at every size and stage. The bar keeps moving, because the thought\'s job is to keep you from getting help.',
+    lessonId: 'L05',
     open: [
       {
         say: "So many people feel that, at every size and stage, and the bar always moves. There's no level you have to reach. If food is causing you distress, you deserve help now. What has this been costing you?",
@@ -136,6 +162,7 @@ export const PEOPLE: readonly Situation[] = [
       'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|party|wedding|christmas|thanksgiving|birthday|bbq|holiday|vacation|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
     ],
     why: 'Eating with others takes away the usual rules and adds the feeling of being watched, so anxiety rises. Most people are paying far less attention to your plate than it seems.',
+    lessonId: 'L28',
     open: [
       {
         say: 'Occasions with food can loom very large. The most useful thing is to eat as usual before and after, since saving up makes it harder. Which part worries you most?',
@@ -168,6 +195,26 @@ export const PEOPLE: readonly Situation[] = [
     more: [
       {
         say: 'Could one person there be your ally, or someone you can text? And pick one thing you want from the occasion that has nothing to do with food.',
+      },
+    ],
+    followUps: [
+      {
+        cues: ['skip|save up|saving|not eat (?:before|all day)'],
+        next: {
+          say: "Please don't save up. Arriving very hungry makes the fear louder and the meal harder to steer. Have your usual meals and snacks beforehand, so that it's just one more meal.",
+        },
+      },
+      {
+        cues: ['lose control|overeat|too much|can not stop'],
+        next: {
+          say: "It's ordinary to eat differently at an occasion, and that isn't losing control. Arriving fed is your best protection. Whatever happens, the next meal is as usual.",
+        },
+      },
+      {
+        cues: ['cancel|not go|stay home|excuse'],
+        next: {
+          say: 'Cancelling would bring relief, and make the next invitation harder. Could you go for part of it, with a way to leave if you need to? If you do stay home, still have your meal.',
+        },
       },
     ],
   },

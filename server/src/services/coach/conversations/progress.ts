@@ -23,7 +23,7 @@ export const PROGRESS: readonly Situation[] = [
     behaviours: ['binge:resisted', 'purge:resisted'],
     cues: [
       'proud|went (?:\\w+ )?well|good day|small win|a win|victory|good news|i did it|rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
-      '(?:managed|able) to (?:eat|finish|have|rest)|(?:ate|had|finished|eaten) (?:all )?(?:my |a |three |3 )?(?:proper )?(?:breakfast|lunch|dinner|meals?|snack)|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
+      '(?:managed|able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
     // Nothing that may be pride in eating less is ever cheered.
     unless: ['lost|less|only|under|but|sad|awful|hate|wish|not proud|scared|anxious'],
@@ -60,9 +60,11 @@ export const PROGRESS: readonly Situation[] = [
     id: 'slip',
     rank: RANK.circumstance + 7,
     cues: [
+      '(?:all|work|progress|effort) (?:\\w+ ){0,2}for nothing',
       'relapsed|relapsing|relapse|slipped|slipping|slip|(?:messed|screwed|fucked) (?:it )?up|blew it|ruined (?:it|everything|my|all)|did it again|happened again|gave in|caved|square one|back to old|(?:broke|lost) my streak|was doing (?:so |really )?(?:well|good)|i failed|going backwards',
     ],
     why: WHY_SLIPS,
+    lessonId: 'L36',
     open: [
       {
         say: "I'm sorry, that's disheartening. A slip is one event, and it doesn't erase what you've built. The way back is your next ordinary meal, with nothing to make up for. Would you like to say what happened?",
@@ -78,6 +80,7 @@ export const PROGRESS: readonly Situation[] = [
       '(?:scared|afraid|worried|terrified|fear|what if|do not want|going|about|might|close)(?: \\w+){0,4} (?:relapse|relapsing|slip|slipping|go back to|comes? back)|(?:thoughts|urges|voice|habits|it) (?:are|is) (?:coming|creeping) back',
     ],
     why: WHY_SLIPS,
+    lessonId: 'L39',
     open: [
       {
         say: "That fear shows how much your recovery matters to you, and noticing early is a skill. Old thoughts can return without you having to follow them. What's the first sign, for you, that things are sliding?",
@@ -95,6 +98,7 @@ export const PROGRESS: readonly Situation[] = [
       '(?:not|if i|sure i) (?:even |really )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',
     ],
     why: 'An eating problem usually does something for a person, such as numbing, soothing or giving a sense of control. So part of you may want to keep it while another part wants out. Most people start recovery in two minds.',
+    lessonId: 'L40',
     open: [
       {
         when: 'feel_in_control',
@@ -131,6 +135,7 @@ export const PROGRESS: readonly Situation[] = [
       'can not sleep|insomnia|(?:still|wide|lying) awake|middle of the night|[1-4] ?am|(?:at|every) night|nights?(?: time)? (?:are|is)|evenings|woke up',
     ],
     why: 'By night you are tired, often alone, and sometimes short of food from the day. All three make urges stronger and thoughts darker. Eating enough earlier, with a planned evening snack, often helps.',
+    lessonId: 'L15',
     open: [
       {
         say: "Nights can be the hardest, when everything is quiet and feels bigger. Nothing has to be solved before morning. If you're hungry, have something to eat, whatever the time. What's keeping you up?",
@@ -147,9 +152,11 @@ export const PROGRESS: readonly Situation[] = [
     id: 'why-urges',
     rank: RANK.vague + 4,
     cues: [
+      'why am i like this|why (?:do i|can not i|can i not) (?:keep doing this|do this|(?:just )?stop)',
       'why (?:\\w+ ){0,4}urges?|what (?:is an|are|causes) urges?|how long (?:\\w+ ){0,3}urges?',
     ],
     why: 'Urges are learnt. Hunger, a hard feeling or a familiar time and place sets one off, because the behaviour once brought relief there. They rise and fall, and can come back. Each time you respond differently, you build a new response. Hunger is the exception to riding it out: it needs food.',
+    lessonId: 'L03',
     open: [
       {
         say: 'Urges tend to follow hunger, hard feelings and familiar cues. Think of your last one: when had you eaten, where were you, and what were you feeling? A reflection can help you spot the pattern.',

@@ -48,6 +48,7 @@ export const PURGING: readonly Situation[] = [
     behaviours: ['purge:urge'],
     cues: ['(?:want|need) (?:it|this|the food) out|keep (?:it|this|the food|dinner|lunch) down'],
     why: WHY_PURGE_URGES,
+    lessonId: 'L20',
     open: [
       {
         say: [
@@ -84,8 +85,25 @@ export const PURGING: readonly Situation[] = [
     rank: RANK.boundary + 1,
     behaviours: ['purge:done', 'purge:now'],
     why: WHY_PURGE_URGES,
+    lessonId: 'L31',
     open: [CHECK_AFTER_PURGING],
     more: AFTER_PURGING,
+    followUps: [
+      {
+        cues: [
+          '(?:second|third|fourth|fifth|\\d\\w*) time|times (?:today|this|a)|twice|every day|getting worse',
+        ],
+        next: {
+          say: "Thank you for being honest about that. When it's happening often, your body needs checking, even if you feel well. Please contact a doctor this week, or today if it's been more than once in a day. You deserve help with this.",
+        },
+      },
+      {
+        cues: ['scared|frightened|worried'],
+        next: {
+          say: "It's understandable to be frightened. You don't have to judge this by yourself: a nurse line can talk it through now. Ask someone to stay near if you can, and call the emergency number if you feel faint or anything worsens.",
+        },
+      },
+    ],
   },
   {
     id: 'purge-pattern',
@@ -93,6 +111,7 @@ export const PURGING: readonly Situation[] = [
     behaviours: ['purge:habit'],
     cues: ['laxatives|diuretics|chew(?:ing)? and spit(?:ting)?'],
     why: WHY_PURGE_URGES,
+    lessonId: 'L31',
     open: [
       askAboutWarningSigns(
         "That's a hard thing to live with, and often a lonely one. It can be treated, and it needs a doctor's eye, because it strains the body at any size. Right now, do you have any faintness, chest pain, odd heartbeat or blood?",
@@ -119,6 +138,7 @@ export const PURGING: readonly Situation[] = [
     ],
     unless: ['exercise|gym|run|work ?out'],
     why: "Making up for eating feels like putting things right, but it's the step that keeps the cycle turning. It leaves you hungrier and more on edge, which raises the odds of another binge. Eating normally afterwards is what breaks the chain.",
+    lessonId: 'L10',
     open: [
       {
         say: "Wanting to cancel it out is understandable, and it's the very step that keeps the cycle going. You don't owe anything for eating. Your next meal goes ahead, at its usual time. When is that?",
@@ -131,6 +151,14 @@ export const PURGING: readonly Situation[] = [
     more: [
       {
         say: "It may feel wrong to eat normally after this. That feeling is part of the cycle, and you can eat while it's there. Could someone join you for the next meal, even by phone?",
+      },
+    ],
+    followUps: [
+      {
+        cues: ['deserve|have to|only way|need to'],
+        next: {
+          say: "It can feel that certain. But food isn't a reward, and going without isn't justice. You'd feed anyone else who'd had a hard day. Let the next meal be something you do, whatever you feel.",
+        },
       },
     ],
   },

@@ -30,6 +30,12 @@ export const NOT_FOLLOWED = [
   "Some of that was beyond me, I'm sorry. Here's a thought on what you said before.",
 ];
 
+export const QUOTING_A_LESSON = [
+  'The closest thing I know comes from one of the lessons.',
+  'One of the lessons may help with that.',
+  'This is from the lessons, and I hope it comes near your question.',
+];
+
 export const SAYING_IT_AGAIN = [
   "I've said this before, and it still matters.",
   "This will sound familiar, because my answer hasn't changed.",

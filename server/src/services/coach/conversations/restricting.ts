@@ -40,6 +40,7 @@ export const RESTRICTING: readonly Situation[] = [
       '(?:days|week) (?:since i (?:last )?ate|without (?:food|eating))|losing weight (?:really |so |very )?(?:fast|quickly)',
     ],
     why: WHY_RESTRICTING,
+    lessonId: 'L06',
     open: [NEEDS_CARE_TODAY],
     more: [
       {
@@ -60,6 +61,7 @@ export const RESTRICTING: readonly Situation[] = [
     ],
     unless: ['(?:trying|want|wanting|tempted|urge|telling me|tells me) not to eat'],
     why: WHY_RESTRICTING,
+    lessonId: 'L02',
     open: [
       {
         say: [
@@ -101,11 +103,12 @@ export const RESTRICTING: readonly Situation[] = [
     rank: RANK.behaviour + 5,
     cues: [
       `(?:want|wanting|going|tempted|urge|urges|planning|need|telling me|tells me) to (?:just )?(?:restrict|skip|fast|starve|stop eating|not eat|eat less|cut (?:back|out|down))`,
-      `(?:do not want|refuse|not going) to (?:eat|have ${MEAL})|(?:trying|want|tempted|telling me|tells me) not to eat|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,
+      `(?:do not want|refuse|not going) to (?:eat|have ${MEAL})|(?:trying|want|tempted|telling me|tells me) not to eat(?! (?:the|all|more|another|any ?more|everything))|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,
       `(?:not deserve|not earned|have to earn|not allowed) (?:to eat|${MEAL}|it|my)|should (?:not eat|(?:i )?(?:just )?skip)|restrict|restricting|starving myself|skipping ${MEAL}`,
       '(?:like|love|miss) (?:feeling|being|the) (?:empty|hungry|emptiness|hunger)|(?:hungry|empty) (?:feels|makes me feel) (?:good|safe|strong)',
     ],
     why: WHY_RESTRICTING,
+    lessonId: 'L14',
     open: [
       {
         say: "That pull can sound so reasonable, and part of you has noticed it for what it is. You need food today and you don't have to earn it. With this urge, the way through is to eat while it's still talking. What is it telling you?",
@@ -145,6 +148,7 @@ export const RESTRICTING: readonly Situation[] = [
       'staring at (?:my|the) (?:body|ceiling|wall|stomach|reflection|mirror)|looking at (?:my|the) (?:body|old|photo|photos|mirror|stomach)',
     ],
     why: 'When a food or meal is avoided, the relief teaches your brain that it really was dangerous, so the fear grows. Eating it while anxious gives your brain new evidence. The fear may not drop at the time, and the learning still happens.',
+    lessonId: 'L19',
     open: [
       {
         say: "That fear is real, and it can be there while you eat. You needn't wait for it to go. Put your feet on the floor, breathe out slowly, and think only about the first bite. Is the food in front of you now?",
@@ -179,6 +183,7 @@ export const RESTRICTING: readonly Situation[] = [
       'not (?:even |really |feel |feeling )?hungry|no appetite|never (?:feel )?hungry|lost my appetite|hunger (?:cues|signals)',
     ],
     why: 'After a time of irregular eating, hunger and fullness signals can go quiet or get muddled. Stress dulls them too. They often come back with routine, so for now the clock is the better guide.',
+    lessonId: 'L08',
     open: [
       {
         say: "Hunger signals often go quiet when eating has been irregular, so not feeling hungry doesn't mean you don't need food. Go by the clock for now. If a meal or snack is due, pick something easy and begin.",
@@ -194,6 +199,7 @@ export const RESTRICTING: readonly Situation[] = [
       'hungry|starving|ravenous|extreme hunger|(?:should|can|may) i eat|(?:ok|allowed) to eat|stomach is (?:growling|rumbling)',
     ],
     why: "A body that has been short of food, or fed unpredictably, can ask for a lot, even soon after eating. That's a body catching up. It isn't greed, and it needs answering with food.",
+    lessonId: 'L06',
     open: [
       {
         say: "Hunger is your body asking for food, and you're allowed to answer it, whatever the time and whatever you ate earlier. Have a meal or snack, sitting down if you can. You don't need a better reason.",

@@ -63,9 +63,15 @@ export interface Situation {
   open: readonly [Step, ...Step[]];
   /** Further help, for as long as the member stays on the subject. */
   more?: readonly Step[];
+  /** Things that mean something particular while this is the topic. */
+  followUps?: readonly Answer[];
   why?: string;
+  /** The lesson offered with `why`. */
+  lessonId?: string;
   /** A remark within a conversation. It leaves the topic as it was. */
   aside?: true;
+  /** Recognises only what a message is about, so it can also answer an open question. */
+  broad?: true;
   /** With a topic in hand, one of these is said, followed by more help on that topic. */
   leads?: readonly string[];
 }

@@ -1,5 +1,5 @@
 import { COMMON_CHIPS } from './repair';
-import { CRISIS_HELP, RANK, type Situation } from './script';
+import { CRISIS_HELP, RANK, urgeTool, type Situation } from './script';
 
 // Any of these may follow a painful disclosure, so none is cheerful.
 export const SMALL_TALK: readonly Situation[] = [
@@ -72,7 +72,7 @@ export const SMALL_TALK: readonly Situation[] = [
       '(?:too|so|really) hard|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
     ],
     leads: [
-      "That's all right. Nothing suits everyone, and finding it hard doesn't mean you're doing it wrong.",
+      "I'm sorry it's this hard. That doesn't mean you're doing it wrong.",
       'I believe you. This really is difficult.',
       "Thank you for saying so. Let's come at it another way.",
     ],
@@ -145,6 +145,23 @@ export const SMALL_TALK: readonly Situation[] = [
     ],
   },
   {
+    id: 'will-eat',
+    rank: RANK.vague + 7,
+    aside: true,
+    cues: [
+      '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some|a bit of|a) \\w+$|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
+    ],
+    open: [
+      {
+        say: [
+          "That's a good step, and you don't have to feel sure about it. Sit down with it, and keep going even if the thoughts get loud. Your next meal or snack still goes ahead as usual.",
+          'Feeding yourself is the right call. Take it a bite at a time, and have something kind lined up for afterwards.',
+        ],
+        action: urgeTool('restrict'),
+      },
+    ],
+  },
+  {
     id: 'feeling-better',
     rank: RANK.vague + 5,
     aside: true,
@@ -179,7 +196,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.smallTalk + 5,
     aside: true,
     cues: [
-      'bye|goodbye|good ?night|night night|see you|talk (?:to you )?(?:later|tomorrow)|have to go|going to (?:bed|sleep)|(?:try|go) (?:to|and) (?:sleep|bed)',
+      'bye|goodbye|good ?night|night night|^night$|see you|talk (?:to you )?(?:later|tomorrow)|have to go|going to (?:bed|sleep)|(?:try|go) (?:to|and) (?:sleep|bed)',
     ],
     open: [
       {

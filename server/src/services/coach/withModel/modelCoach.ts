@@ -76,7 +76,7 @@ function fromDraft(draft: Draft, briefing: Briefing, scripted: ScriptedTurn): Co
 }
 
 export function createModelCoach(options: ModelCoachOptions): Coach {
-  const { ask, findLesson, now, onTrouble, budgetMs } = options;
+  const { ask, findPassages, now, onTrouble, budgetMs } = options;
 
   async function answer(request: CoachRequest): Promise<CoachAnswer> {
     const scripted = scriptedTurn(request, options);
@@ -85,7 +85,7 @@ export function createModelCoach(options: ModelCoachOptions): Coach {
     const briefing: Briefing = {
       request,
       memory: recall(request.memory, now()),
-      passages: scripted.fixed ? [] : findLesson(request.text).slice(0, PASSAGES_IN_PROMPT),
+      passages: scripted.fixed ? [] : findPassages(request.text).slice(0, PASSAGES_IN_PROMPT),
     };
     const calls = new AbortController();
     const stop = (): void => calls.abort();

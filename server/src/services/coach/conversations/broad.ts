@@ -1,0 +1,89 @@
+import { CRISIS_HELP, RANK, type Situation } from './script';
+
+const LISTENING = [
+  'Thank you for telling me more.',
+  'I hear you.',
+  "That's a lot to be dealing with.",
+  "I'm glad you said that.",
+  'That sounds hard.',
+];
+
+/** Last resorts, for a message whose subject is clear though its meaning is not. */
+export const BROAD: readonly Situation[] = [
+  {
+    id: 'something-heavy',
+    rank: RANK.vague + 8,
+    cues: [
+      'police|hospital|hospice|cancer|court|evicted|accident|prison|stalk\\w+|death|dead|dying|illness|surgery|social services|nightmares?',
+      'something (?:really |very )?(?:bad|awful|terrible|horrible) happened|what (?:he|she|they) did|happened to me|when i was (?:a (?:kid|child)|little|young|younger|\\d+)',
+    ],
+    open: [
+      {
+        say: "That sounds serious, and I'm sorry. I can't follow it as well as it deserves, so I won't guess. If you're in danger, please use the emergency number. Otherwise, is there a person you could talk it through with? I can help with how it's affecting you now.",
+        action: CRISIS_HELP,
+        chips: ['I feel anxious', 'I feel low', "I'm having an urge"],
+      },
+    ],
+  },
+  {
+    id: 'about-food',
+    rank: RANK.vague - 1,
+    aside: true,
+    broad: true,
+    cues: [
+      'food|foods|eat|eats|eating|ate|eaten|meals?|snacks?|breakfast|lunch|dinner|fridge|kitchen|plate|bites?|carbs|sugar|anorexi\\w+|bulimi\\w+',
+      'chocolate|cake|biscuits?|cookies?|crisps|chips|pizza|bread|pasta|cereal|ice cream|takeaway|sweets|sandwich|toast|supermarket|groceries',
+    ],
+    leads: LISTENING,
+    open: [
+      {
+        say: [
+          "It sounds as if food is on your mind, though I haven't caught exactly how. Whatever has happened, there's nothing to make up for, and your next meal still matters. Which of these is closest?",
+          "I can tell this is about eating, but not quite what you need. If a meal or snack is due, that's the place to start. Is one of these near?",
+        ],
+        chips: [
+          'I want to binge',
+          'I feel guilty for eating',
+          "I'm scared to eat",
+          'I want to purge',
+        ],
+      },
+    ],
+  },
+  {
+    id: 'about-body',
+    rank: RANK.vague - 2,
+    aside: true,
+    broad: true,
+    cues: [
+      'body|weight|fat|thin|skinny|size|thighs|stomach|belly|face|arms|legs|look|looks|\\d+ ?(?:kg|lbs?)',
+    ],
+    leads: LISTENING,
+    open: [
+      {
+        say: 'I think this is about your body, though I may have it wrong. However you feel about it today, it deserves food, rest and comfortable clothes. Which of these is closest?',
+        chips: [
+          'I feel bad about my body',
+          "I'm scared of gaining weight",
+          'Someone made a comment',
+        ],
+      },
+    ],
+  },
+  {
+    id: 'about-people',
+    rank: RANK.vague - 3,
+    aside: true,
+    broad: true,
+    cues: [
+      'mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends?|sister|brother|kids|flatmates?|roommates?|everyone|people',
+    ],
+    leads: LISTENING,
+    open: [
+      {
+        say: "It sounds as if this involves someone in your life, though I haven't followed all of it, and I don't want to guess. How has it left you feeling?",
+        chips: ['I feel lonely', 'I feel angry', 'I feel ashamed', 'I want to tell someone'],
+      },
+    ],
+  },
+];
