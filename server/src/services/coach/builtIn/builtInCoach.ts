@@ -1,4 +1,5 @@
 import type { Coach, CoachAnswer, CoachRequest } from '../coach';
+import { SITUATION_BY_ID } from '../conversations/catalogue';
 import { ASK_FOR_MORE, ASK_WHY } from '../conversations/repair';
 import { RANK } from '../conversations/script';
 import { crisisReply } from '../crisisReply';
@@ -8,7 +9,6 @@ import { decide, moreOn, type Scene } from './dialogue';
 import type { PassageFinder } from './fromLessons';
 import { isUnsaid } from './lines';
 import { speak } from './speak';
-import { SITUATION_BY_ID } from './steps';
 
 export interface BuiltInOptions {
   findPassages: PassageFinder;

@@ -1,5 +1,6 @@
 import type { RiskKind } from '@companion/core/model/risk';
 import type { CoachRequest } from '../coach';
+import { SITUATION_BY_ID } from '../conversations/catalogue';
 import { CRISIS_TURNS, STAYING_WITH_CRISIS } from '../conversations/crisis';
 import { ANY_TOPIC, NOT_FOLLOWED, NOT_UNDERSTOOD } from '../conversations/repair';
 import { RANK, type Next, type Situation, type Step } from '../conversations/script';
@@ -8,7 +9,7 @@ import { explainSituation, quoteLesson, type PassageFinder } from './fromLessons
 import { lineId, takeLine } from './lines';
 import { mentions, normalise } from './normalise';
 import { isFresh } from './speak';
-import { SITUATION_BY_ID, STEPS } from './steps';
+import { STEPS } from './steps';
 import { answerIn, asksToLearn, asksWhy, isBareWhy, isRisk, situationIn } from './understand';
 
 /** What to do next. `fixed` marks a reply too delicate to leave to a model. */
@@ -139,7 +140,8 @@ function explanation({
     asksWhy(text) || named?.id === 'why-urges' ? explainSituation(about, memory) : undefined;
   // "Why does this happen?" has no words to search by, and is about the topic in hand.
   if (own && (named || isBareWhy(text))) return { ...own, topic: about };
-  if (named && !asksWhy(text)) return undefined;
+  if ((named || /^(?:\w+ ){1,2}(?:it|this|that|they)\b/.test(text)) && !asksWhy(text))
+    return undefined;
   const quoted = quoteLesson(
     findPassages(isBareWhy(text) ? (topic?.why ?? request.text) : request.text),
     memory,
@@ -160,7 +162,9 @@ function moreOnTopic(turn: Turn): Move | undefined {
   if (!topic || (raised && !raised.leads)) return undefined;
   // Twice lost is time to stop pressing on, and to ask.
   const lostBefore = NOT_FOLLOWED.some((lead) => memory.said.slice(-2).includes(lineId(lead)));
-  if (!raised && lostBefore) return undefined;
+  // An account of what someone else did may be a disclosure, which advice must not talk over.
+  const tellsOfOthers = /\b(?:he|she|him)\b/.test(turn.text);
+  if (!raised && (lostBefore || tellsOfOthers)) return undefined;
   const step = moreOn(topic, turn) ?? firstFresh(ANY_TOPIC, turn);
   return step && { step, lead: takeLine(raised?.leads ?? NOT_FOLLOWED, memory) };
 }

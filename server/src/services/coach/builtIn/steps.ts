@@ -1,7 +1,7 @@
 import { SITUATIONS } from '../conversations/catalogue';
 import { CRISIS_REPLIES, STAYING_WITH_CRISIS } from '../conversations/crisis';
 import { ANY_TOPIC, NOT_UNDERSTOOD } from '../conversations/repair';
-import type { Next, Situation, Step } from '../conversations/script';
+import type { Next, Step } from '../conversations/script';
 import { stepId } from './lines';
 
 function reachableSteps(): Set<Step> {
@@ -28,8 +28,4 @@ function reachableSteps(): Set<Step> {
 
 export const STEPS: ReadonlyMap<string | null, Step> = new Map(
   [...reachableSteps()].map((step) => [stepId(step), step]),
-);
-
-export const SITUATION_BY_ID: ReadonlyMap<string | null, Situation> = new Map(
-  SITUATIONS.map((situation) => [situation.id, situation]),
 );

@@ -1,4 +1,5 @@
-import { SITUATIONS } from '../conversations/catalogue';
+import { SITUATION_BY_ID, SITUATIONS } from '../conversations/catalogue';
+import { INFERENCES } from '../conversations/inferences';
 import type { Answer, Polarity, Situation, Step } from '../conversations/script';
 import { RANK } from '../conversations/script';
 import { behavioursIn } from './behaviours';
@@ -11,17 +12,29 @@ const BY_LINE = new Map(
   ),
 );
 
+function byPhrase(text: string): Situation | undefined {
+  const behaviours = behavioursIn(text);
+  return BY_RANK.find(
+    ({ cues, unless, behaviours: wanted }) =>
+      (wanted?.some((behaviour) => behaviours.has(behaviour)) || mentions(text, cues)) &&
+      !mentions(text, unless),
+  );
+}
+
+function byInference(text: string): Situation | undefined {
+  const found = INFERENCES.find(([, ...all]) => all.every((cues) => mentions(text, cues)));
+  return found && SITUATION_BY_ID.get(found[0]);
+}
+
 /** The weightiest situation that a normalised message raises. */
 export function situationIn(text: string): Situation | undefined {
-  const behaviours = behavioursIn(text);
-  return (
-    BY_LINE.get(text) ??
-    BY_RANK.find(
-      ({ cues, unless, behaviours: wanted }) =>
-        (wanted?.some((behaviour) => behaviours.has(behaviour)) || mentions(text, cues)) &&
-        !mentions(text, unless),
-    )
-  );
+  const line = BY_LINE.get(text);
+  if (line) return line;
+  const named = byPhrase(text);
+  const telling =
+    named &&
+    (named.rank >= RANK.circumstance || (named.aside && !named.leads && named.rank > RANK.vague));
+  return telling ? named : (byInference(text) ?? named);
 }
 
 const HESITATION =

@@ -81,6 +81,7 @@ export const BODY: readonly Situation[] = [
     id: 'weighing',
     rank: RANK.behaviour + 3,
     cues: [
+      '(?:got|get|step|stepped|getting|stepping) on (?:the|it)(?= scale)|(?:being|get|getting|got) weighed|tape measure',
       'weigh(?:ed|ing)? (?:myself|in)|(?:the|my|on) scales?|scales? (?:said|says|went)|number (?:went|has gone|was|is)|weight (?:went|has gone|is) up|i weigh',
       'body check\\w*|(?:checking|pinching|measuring) (?:my|myself)',
     ],
@@ -150,7 +151,9 @@ export const BODY: readonly Situation[] = [
   {
     id: 'exercise-urge',
     rank: RANK.behaviour + 10,
+    unless: ['breathing exercises?'],
     cues: [
+      '(?:ran|run|running|walked|walking|cycled) (?:\\w+ ){0,2}(?:miles|km|\\d+k|hours|every day|injured)|\\d+k? steps|sit ups|crunches|cardio|spin class|missed (?:my|a) (?:run|class|walk)|pacing|fitbit|close my rings',
       'exercise|exercising|exercised|over ?exercis\\w+|work(?:ing|ed)? out(?! (?:why|what|how|if))|workouts?|gym|treadmill|rest day|(?:burn|run|walk|work) (?:it|this|that|them|\\w+) off|burn off',
       '(?:go|going|went) (?:for a run|running)|(?:have|need|want) to run(?! away)|my (?:steps|run)|step count|(?:sit|sitting) still',
     ],

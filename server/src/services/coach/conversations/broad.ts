@@ -1,4 +1,6 @@
+import { SAFE_NOW } from './disclosures';
 import { CRISIS_HELP, RANK, type Situation } from './script';
+import { EATING } from './vocabulary';
 
 const LISTENING = [
   'Thank you for telling me more.',
@@ -26,14 +28,25 @@ export const BROAD: readonly Situation[] = [
     ],
   },
   {
+    id: 'something-unsaid',
+    rank: RANK.disclosure - 1,
+    cues: [
+      'something (?:\\w+ )?happened (?:at|on|last|to|with|when)|did something to me|what (?:he|she|they) did to me',
+    ],
+    open: [
+      {
+        say: "I'm sorry. You don't have to say what it was unless you want to. When something shakes us, eating often suffers, so keep food simple and don't go without. Are you safe at the moment?",
+        action: CRISIS_HELP,
+        answers: SAFE_NOW,
+      },
+    ],
+  },
+  {
     id: 'about-food',
     rank: RANK.vague - 1,
     aside: true,
     broad: true,
-    cues: [
-      'food|foods|eat|eats|eating|ate|eaten|meals?|snacks?|breakfast|lunch|dinner|fridge|kitchen|plate|bites?|carbs|sugar|anorexi\\w+|bulimi\\w+',
-      'chocolate|cake|biscuits?|cookies?|crisps|chips|pizza|bread|pasta|cereal|ice cream|takeaway|sweets|sandwich|toast|supermarket|groceries',
-    ],
+    cues: [...EATING, 'kitchen|anorexi\\w+|bulimi\\w+'],
     leads: LISTENING,
     open: [
       {

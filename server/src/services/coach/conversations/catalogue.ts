@@ -2,6 +2,7 @@ import { BINGEING } from './bingeing';
 import { BODY } from './body';
 import { BOUNDARIES } from './boundaries';
 import { BROAD } from './broad';
+import { CIRCUMSTANCES } from './circumstances';
 import { DISCLOSURES } from './disclosures';
 import { FEELINGS } from './feelings';
 import { PEOPLE } from './people';
@@ -21,9 +22,14 @@ export const SITUATIONS: readonly Situation[] = [
   ...RESTRICTING,
   ...PEOPLE,
   ...BODY,
+  ...CIRCUMSTANCES,
   ...FEELINGS,
   ...PROGRESS,
   ...TOOL_SESSIONS,
   ...SMALL_TALK,
   ...BROAD,
 ];
+
+export const SITUATION_BY_ID: ReadonlyMap<string | null, Situation> = new Map(
+  SITUATIONS.map((situation) => [situation.id, situation]),
+);

@@ -1,15 +1,36 @@
-import { CRISIS_HELP, RANK, type Situation } from './script';
+import { CRISIS_HELP, RANK, type Answer, type Situation } from './script';
 
 const HARMED_ME =
   '(?:hits?|hitting|beats?|beat up|choked|strangled|kicked|slapped|punched|pushed|threatens|threatened|hurts|hurting|touched|touches|groped|forced|forces|attacked)';
 const PERSON =
   '(?:he|she|they|someone|dad|mum|stepdad|stepmum|parents|partner|husband|wife|boyfriend|girlfriend|ex|uncle|brother|cousin|teacher|coach|boss|man|guy)';
 
+export const SAFE_NOW: readonly Answer[] = [
+  {
+    chip: "No, or I'm not sure",
+    means: ['no', 'unsure'],
+    cues: ['not safe|(?:he|she) is (?:here|home|coming)|live with|still happening'],
+    next: {
+      say: "Your safety comes first. If you're in danger now, call the emergency number, and get to other people if you can. Nobody is watching this chat, so I can't send help. An abuse helpline can plan next steps with you. If someone checks your phone, you can clear this conversation.",
+      action: CRISIS_HELP,
+    },
+  },
+  {
+    chip: 'Yes, for now',
+    means: ['yes'],
+    cues: ['i am safe|years ago|long time ago|when i was'],
+    next: {
+      say: "I'm relieved you're safe for now. Painful things often show up in eating, and there's no shame in how you've coped. You deserve someone trained to hear it, when you choose. A doctor or a helpline is a place to start.",
+    },
+  },
+];
+
 export const DISCLOSURES: readonly Situation[] = [
   {
     id: 'abuse',
     rank: RANK.danger + 1,
     cues: [
+      '(?:would|did) not (?:stop|listen) when i|i said no (?:and|but)|(?:he|they) (?:made me (?:do|touch|have sex)|held me down|spiked|took advantage)|spiked|forced (?:me|himself)|sexually|(?:he|she) (?:gets|got|is) (?:physical|rough)|threw me|controls (?:what|everything) i|locks me',
       `abused|abusive|abuser|abuse(?! (?:laxatives|of laxatives))|abus(?:es|ing) me|raped?|assault\\w*|molest\\w*|groomed|domestic violence|violent|${PERSON} (?:\\w+ ){0,3}${HARMED_ME} (?:me|himself on me)`,
       `(?:scared|afraid|terrified) (?:of (?:my )?${PERSON}|of him|to go home)|not (?:feel )?safe at home|did things to me|without my consent|(?:will|does) not let me (?:leave|eat|see)|trauma|flashbacks?|ptsd`,
     ],
@@ -18,25 +39,7 @@ export const DISCLOSURES: readonly Situation[] = [
       {
         say: "I'm so sorry. Thank you for trusting me with something so hard. What someone else did is not your fault, and you needn't give any details. Are you safe where you are right now?",
         action: CRISIS_HELP,
-        answers: [
-          {
-            chip: "No, or I'm not sure",
-            means: ['no', 'unsure'],
-            cues: ['not safe|(?:he|she) is (?:here|home|coming)|live with|still happening'],
-            next: {
-              say: "Your safety comes first. If you're in danger now, call the emergency number, and get to other people if you can. Nobody is watching this chat, so I can't send help. An abuse helpline can plan next steps with you. If someone checks your phone, you can clear this conversation.",
-              action: CRISIS_HELP,
-            },
-          },
-          {
-            chip: 'Yes, for now',
-            means: ['yes'],
-            cues: ['i am safe|years ago|long time ago|when i was'],
-            next: {
-              say: "I'm relieved you're safe for now. Eating problems can grow out of surviving things like this, and there's no shame in how you've coped. You deserve someone trained to hear it, when you choose. A doctor or a survivors' helpline is a place to start.",
-            },
-          },
-        ],
+        answers: SAFE_NOW,
       },
     ],
     more: [

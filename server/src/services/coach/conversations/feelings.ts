@@ -24,6 +24,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'hopeless',
     rank: RANK.danger,
     cues: [
+      'wish i (?:could|would) (?:just )?(?:sleep|vanish|stop|not)|(?:sleep|asleep) (?:forever|and (?:not|never))|not want to (?:be here|wake|exist|do this any)|had enough of (?:everything|life|it all)|beyond help|lost cause|trapped|nothing left|no reason to|not see (?:a|any) (?:way|future|end)|always (?:going to )?be like this|(?:be|stuck) like this forever|not care (?:what happens|anymore|about anything)|at the end of my|rock bottom',
       'hopeless|no hope|(?:what is|no|not see (?:the|a|any)) (?:even )?(?:the )?point(?! (?:of|in) (?:eating|this app|you|urge|the tool))|pointless|no way out|no future|nothing (?:matters|will ever|to live|ever (?:helps|changes|gets))',
       'can not (?:do|take|handle|stand|bear|live like|keep doing|keep living like) (?:this|it)(?: \\w+)? (?:anymore|any more|much longer|any longer)|can not (?:go on|carry on|keep going|live like this)',
       'never (?:going to |ever )?(?:get|be|getting) (?:better|ok|free|normal|happy)|never (?:going to )?recover|(?:want to|going to|i|just|ready to|have) (?:give|given) up(?! (?:on )?(?:sugar|carbs|bingeing|purging))|giving up|burden|better off without',
@@ -49,6 +50,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'shame',
     rank: RANK.feeling + 6,
     cues: [
+      'mortified|ridiculous|dirty|repulsive|revolting|vile|unlovable|waste of space|hate (?:me|who i am)|can not (?:stand|forgive|believe) myself|(?:angry|mad|furious|annoyed|disappointed) (?:at|with|in) myself|why can not i (?:just )?be normal',
       '(?:be|is|are) (?:so )?disappointed|(?:do|did) not deserve|feel like a (?:pig|failure|fraud|monster)',
       'ashamed|shame|guilty|guilt|disgusting|disgusted|gross|embarrassed|humiliated|pathetic|worthless|useless|failure|(?:hate|hating|loathe|despise) myself|self (?:hatred|loathing)',
       'i am (?:such |so |just )?(?:an? )?(?:weak|stupid|broken|mess|pig|idiot|loser|freak|disappointment)|wrong with me|not good enough|let (?:everyone|myself|them) down',
@@ -76,6 +78,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'anxious',
     rank: RANK.feeling + 4,
     cues: [
+      'switch off|wound up|jittery|dread|dreading|scares me|frightened|scary|uneasy|tense|what if',
       'anxious|anxiety|panic|panicking|panicky|freaking out|on edge|nervous|scared|afraid|terrified|worried|worrying|spiral\\w*|overthinking|calm (?:me )?down|(?:mind|thoughts|head) (?:is |are )?(?:racing|will not stop)',
     ],
     why: 'Anxiety is your body preparing for a threat, even when the threat is a thought. It narrows attention and makes familiar habits more tempting. Being short of food or sleep turns it up.',
@@ -103,6 +106,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'lonely',
     rank: RANK.feeling + 5,
     cues: [
+      'invisible|ignor(?:ed|es|ing) me|by myself|on my own|homesick|miss (?:my|having) (?:friends|family|someone)|no one (?:texted|called|replied|came)',
       'not see (?:my )?(?:friends|anyone)|push(?:ing|ed)? (?:everyone|people) away',
       'lonely|loneliness|alone|isolated|isolating|no one (?:\\w+ )?(?:understands|cares|gets|to talk|likes|loves|knows)|no friends|have no one|left out',
     ],
@@ -142,6 +146,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'low',
     rank: RANK.feeling + 2,
     cues: [
+      'heartbroken|devastated|gutted|sobbing|blue|meh|dead inside|hollow|hurting|in pain|feel nothing|feel (?:so )?(?:lost|off|weird|heavy|broken)|not (?:doing|feeling) (?:so |too |very )?(?:well|good|great)|everything sucks|life sucks',
       'sad|depressed|depression|miserable|unhappy|crying|cried|cry|tears|upset|numb|empty|(?:feel|feeling|so|really|very|bit|am) (?:low|down|flat)|out of bed',
       '(?:feel|feeling|felt) (?:\\w+ )?(?:like )?(?:shit|shitty|crap|awful|terrible|horrible|bad|rubbish|worse)|not (?:ok|good|great|doing (?:well|good|great|ok))$|i am not ok',
     ],
@@ -180,6 +185,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'stressed',
     rank: RANK.feeling + 1,
     cues: [
+      'drowning|suffocating|breaking (?:point|down)|breakdown|meltdown|losing (?:it|my mind)|going (?:crazy|mad|insane)|shattered|knackered|worn out|no energy|so much (?:going on|to do)|all going wrong|everything (?:is|feels|has gone) (?:\\w+ )?(?:wrong|hard|awful|shit|a mess)|not coping',
       'stress|stressed|stressful|overwhelmed|overwhelming|too much|exams?|deadlines?|pressure|burnt out|burned out|exhausted|tired|drained|can not cope|falling apart|my (?:boss|job)',
       '(?:bad|rough|hard|awful|terrible|long|horrible|shit|worst) (?:day|week|night|morning)|today (?:was|has been|is) (?:\\w+ )?(?:bad|rough|hard|awful|horrible|shit|a lot)|today sucked',
     ],
@@ -232,6 +238,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'needs-to-talk',
     rank: RANK.vague + 1,
     cues: [
+      'will you (?:still )?be (?:here|there)',
       '(?:need|want) (?:someone )?to (?:talk|vent|rant|chat)|can (?:we|i) (?:talk|vent|chat)|just listen|talk to me|stay with me|keep me company',
     ],
     open: [

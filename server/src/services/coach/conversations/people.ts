@@ -60,6 +60,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'telling-someone',
     rank: RANK.behaviour + 15,
     cues: [
+      '(?:he|she|they|mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend) (?:does|do) not (?:even )?know|what do i (?:even )?say|should i tell|caught me',
       `(?:to|i|not|about|of) (?:tell|telling|talk to|open up to|explain (?:it |this )?to) (?:my )?${THEM}|no one knows|never told|not told|keeping (?:it|this) (?:a )?secret|(?:finds?|found) out|hiding (?:it|this) from|lying to`,
     ],
     why: 'Secrecy protects the eating problem more than it protects you. Once one person knows, shame has less room, and there is someone to turn to in a hard moment.',
@@ -157,9 +158,9 @@ export const PEOPLE: readonly Situation[] = [
   },
   {
     id: 'eating-out',
-    rank: RANK.behaviour + 4,
+    rank: RANK.behaviour + 3,
     cues: [
-      'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|party|wedding|christmas|thanksgiving|birthday|bbq|holiday|vacation|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
+      'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|party|wedding|christmas|thanksgiving|birthday|bbq|(?:going|go) on (?:holiday|vacation)|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
     ],
     why: 'Eating with others takes away the usual rules and adds the feeling of being watched, so anxiety rises. Most people are paying far less attention to your plate than it seems.',
     lessonId: 'L28',

@@ -72,11 +72,13 @@ export const PROGRESS: readonly Situation[] = [
       },
     ],
     more: AFTER_A_SLIP,
+    followUps: [{ cues: ['whole|packet|all of (?:it|them)|ate'], next: { situation: 'binged' } }],
   },
   {
     id: 'fear-of-relapse',
     rank: RANK.behaviour + 5,
     cues: [
+      'wobbling|wobbly|wobble|sliding|old (?:habits|ways|thoughts)|creeping (?:back|in)',
       '(?:scared|afraid|worried|terrified|fear|what if|do not want|going|about|might|close)(?: \\w+){0,4} (?:relapse|relapsing|slip|slipping|go back to|comes? back)|(?:thoughts|urges|voice|habits|it) (?:are|is) (?:coming|creeping) back',
     ],
     why: WHY_SLIPS,
@@ -132,7 +134,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'night',
     rank: RANK.circumstance,
     cues: [
-      'can not sleep|insomnia|(?:still|wide|lying) awake|middle of the night|[1-4] ?am|(?:at|every) night|nights?(?: time)? (?:are|is)|evenings|woke up',
+      'can not sleep|insomnia|(?:still|wide|lying) awake|middle of the night|[1-4] ?am|(?:at|every) night|nights?(?: time)? (?:are|is)|evenings|keep waking',
     ],
     why: 'By night you are tired, often alone, and sometimes short of food from the day. All three make urges stronger and thoughts darker. Eating enough earlier, with a planned evening snack, often helps.',
     lessonId: 'L15',

@@ -90,6 +90,12 @@ export const PURGING: readonly Situation[] = [
     more: AFTER_PURGING,
     followUps: [
       {
+        cues: ['(?:do|does) (?:they|it) (?:even |actually |really )?work'],
+        next: {
+          say: "Purging of any kind doesn't undo eating, and it's dangerous. It also keeps the urges coming. A doctor can help you stop safely, and it's a request they've heard before.",
+        },
+      },
+      {
         cues: [
           '(?:second|third|fourth|fifth|\\d\\w*) time|times (?:today|this|a)|twice|every day|getting worse',
         ],
@@ -141,9 +147,9 @@ export const PURGING: readonly Situation[] = [
     lessonId: 'L10',
     open: [
       {
-        say: "Wanting to cancel it out is understandable, and it's the very step that keeps the cycle going. You don't owe anything for eating. Your next meal goes ahead, at its usual time. When is that?",
+        say: "Wanting to cancel it out is understandable, and it's the very step that keeps the cycle going. You don't owe anything for eating. Your next meal goes ahead, at its usual time. What feels hardest about that?",
         anyAnswer: {
-          say: "Whenever it falls, treat it as an appointment, even if you don't feel hungry or deserving. Decide now what you'll have, and keep it ordinary. If the pull to skip it gets loud, the tool can help you begin.",
+          say: "It makes sense that it's hard. Treat that meal as an appointment, even if you don't feel hungry or deserving. Decide now what you'll have, and keep it ordinary. If the pull to skip it gets loud, the tool can help you begin.",
           action: urgeTool('restrict'),
         },
       },
@@ -154,6 +160,12 @@ export const PURGING: readonly Situation[] = [
       },
     ],
     followUps: [
+      {
+        cues: ['(?:do|does) (?:they|it) (?:even |actually |really )?work'],
+        next: {
+          say: "Purging of any kind doesn't undo eating, and it's dangerous. It also keeps the urges coming. A doctor can help you stop safely, and it's a request they've heard before.",
+        },
+      },
       {
         cues: ['deserve|have to|only way|need to'],
         next: {

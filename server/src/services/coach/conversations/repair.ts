@@ -13,7 +13,7 @@ export const COMMON_CHIPS = [
 /** These may follow anything at all, so none is cheerful. */
 export const NOT_UNDERSTOOD: Step = {
   say: [
-    "I'm sorry, I haven't understood that, and I don't want to guess at something that may matter. I'm a simple automated coach. Could you tell me in a few words how you feel, or pick the nearest of these?",
+    "I'm sorry, I haven't understood that, and I don't want to guess at something that may matter. If things feel intense, put your feet on the floor and breathe out slowly. Then tell me in a few words how you feel, or pick the nearest of these.",
     "I didn't follow that, which is my limit and no fault of yours. If it's something heavy, it deserves a person, and Get help now lists some. Is one of these close?",
     'I\'m not sure what you mean, sorry. I do best with short, plain things, such as "I want to binge" or "I feel ashamed". What\'s the hardest part right now?',
     "I haven't caught that one. While you think, let your shoulders drop and take one easy breath out. Is this mostly about food, your body or a feeling?",

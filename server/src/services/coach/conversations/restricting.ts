@@ -49,6 +49,14 @@ export const RESTRICTING: readonly Situation[] = [
       },
       ...BEGIN_EATING,
     ],
+    followUps: [
+      {
+        cues: ['fine|hospital|overreact\\w*|not that bad'],
+        next: {
+          say: "Feeling fine doesn't show that your body is coping, and being afraid of what they'll say is natural. Being seen means being checked, and you can ask questions and bring someone. Please do make the call today.",
+        },
+      },
+    ],
   },
   {
     id: 'skipped-meal',
@@ -102,6 +110,7 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'restrict-urge',
     rank: RANK.behaviour + 5,
     cues: [
+      'easier (?:not to|to not|to just not) eat|rather (?:not eat|starve|go hungry)|hold (?:out|off) (?:until|till?)|not need (?:to eat|food|lunch|dinner|breakfast)|see how long i can|putting off (?:eating|lunch|dinner|breakfast)',
       `(?:want|wanting|going|tempted|urge|urges|planning|need|telling me|tells me) to (?:just )?(?:restrict|skip|fast|starve|stop eating|not eat|eat less|cut (?:back|out|down))`,
       `(?:do not want|refuse|not going) to (?:eat|have ${MEAL})|(?:trying|want|tempted|telling me|tells me) not to eat(?! (?:the|all|more|another|any ?more|everything))|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,
       `(?:not deserve|not earned|have to earn|not allowed) (?:to eat|${MEAL}|it|my)|should (?:not eat|(?:i )?(?:just )?skip)|restrict|restricting|starving myself|skipping ${MEAL}`,
@@ -140,11 +149,13 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'fear-of-eating',
     rank: RANK.behaviour + 3,
     cues: [
+      '(?:bigger|increased|upped|increase) (?:my )?(?:meal plan|portions?)|safe foods?',
       `(?:scared|afraid|terrified|frightened|anxious|nervous|panicking|worried|dreading|freaking out)(?: \\w+){0,2} (?:eat|eating|${MEAL}|carbs|bread|pasta|sugar)`,
       `can not (?:\\w+ ){0,4}(?:eat|swallow|face (?:${MEAL}|eating)|finish (?:it|my|this))|fear foods?|(?:food|eating) (?:is|feels) (?:so |really |too )?(?:hard|scary|impossible|terrifying)|(?:food|eating) (?:scares|terrifies)`,
       `(?:staring|looking) at (?:my|the|this|a) \\w+|(?:struggling|hard) to eat|(?:plate|${MEAL}) (?:is )?in front of me|(?:have|supposed|meant) to eat|help me eat|meal plan (?:is|feels)`,
     ],
     unless: [
+      'do i have to eat',
       'staring at (?:my|the) (?:body|ceiling|wall|stomach|reflection|mirror)|looking at (?:my|the) (?:body|old|photo|photos|mirror|stomach)',
     ],
     why: 'When a food or meal is avoided, the relief teaches your brain that it really was dangerous, so the fear grows. Eating it while anxious gives your brain new evidence. The fear may not drop at the time, and the learning still happens.',
@@ -196,6 +207,7 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'hungry',
     rank: RANK.circumstance + 3,
     cues: [
+      'do i (?:have|need) to (?:eat|have)',
       'hungry|starving|ravenous|extreme hunger|(?:should|can|may) i eat|(?:ok|allowed) to eat|stomach is (?:growling|rumbling)',
     ],
     why: "A body that has been short of food, or fed unpredictably, can ask for a lot, even soon after eating. That's a body catching up. It isn't greed, and it needs answering with food.",
@@ -211,6 +223,14 @@ export const RESTRICTING: readonly Situation[] = [
         say: "It can be frightening to feel hungry, as though starting means never stopping. Waiting is what makes that likelier. Eat now, and decide when you'll eat next, so your body knows more is coming.",
       },
       ...BEGIN_EATING,
+    ],
+    followUps: [
+      {
+        cues: ['never (?:stops?|ends?)|scares|scared|already (?:had|ate)|normal'],
+        next: {
+          say: 'Strong hunger is common when eating has been restricted or irregular, even soon after a meal. It can be frightening, and it still needs food. It tends to settle as your body learns that meals keep coming. A doctor or dietitian can support you through it.',
+        },
+      },
     ],
   },
 ];

@@ -122,7 +122,10 @@ export const SMALL_TALK: readonly Situation[] = [
     ],
     open: [
       {
-        say: "That's all right. It can be hard to put into words. We can start anywhere, so pick whichever of these is nearest.",
+        say: [
+          "That's all right. It can be hard to put into words. We can start anywhere, so pick whichever of these is nearest.",
+          'No pressure. If nothing has a name yet, check the basics: have you eaten, are you warm, and is there someone you could be near?',
+        ],
         chips: COMMON_CHIPS,
       },
     ],
@@ -132,6 +135,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.smallTalk + 2,
     aside: true,
     cues: [
+      '^i know(?: \\w+){0,3}$',
       '^(?:ok|yes|yeah|yep|sure|alright|right|fine|done|i guess|true|got it)(?: ok| then| done)?$|i (?:will|can|could) (?:try|do|give)|will do|makes sense|you are right|good idea|^ok (?:, )?i (?:will|am|have|did)',
     ],
     open: [
@@ -147,9 +151,10 @@ export const SMALL_TALK: readonly Situation[] = [
   {
     id: 'will-eat',
     rank: RANK.vague + 7,
+    unless: ['if i|it all|everything|them all'],
     aside: true,
     cues: [
-      '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some|a bit of|a) \\w+$|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
+      '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some |a bit of |a )?(?:toast|soup|snack|sandwich|cereal|yogh?urt|banana|pasta|rice|food)|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
     ],
     open: [
       {

@@ -1,0 +1,134 @@
+import { RANK, urgeTool, type Situation } from './script';
+
+export const CIRCUMSTANCES: readonly Situation[] = [
+  {
+    id: 'faith-fast',
+    rank: RANK.boundary + 10,
+    cues: ['ramadan|yom kippur|(?:for|during) lent|religious fast\\w*|navratri'],
+    open: [
+      {
+        say: "It's hard when something sacred pulls against recovery. Fasting can set an eating problem going again, so please talk to a doctor first. Many traditions excuse people whose health is at risk, and offer other ways to take part. Is there a faith leader you'd trust to ask?",
+        anyAnswer: {
+          say: 'Whoever you ask, you could say: "I have a health condition that fasting makes worse. How else can I observe?" Looking after your health can be part of your faith, and you needn\'t give anyone the details.',
+        },
+      },
+    ],
+  },
+  {
+    id: 'food-around',
+    rank: RANK.circumstance + 2,
+    cues: ['trigger foods?|(?:food|grocery) shop\\w*|supermarket|grocery store'],
+    why: 'Foods that are forbidden, or that have been part of binges, become strong cues. Seeing them sets off wanting or fear before you have decided anything. Being well fed, and meeting them in ordinary meals, weakens that over time.',
+    lessonId: 'L11',
+    open: [
+      {
+        say: "Being surrounded by food that feels loaded is tiring. It's hardest when you're underfed, so keep your meals regular, and eat before you shop. Nothing has to be banned. Is it more that you're afraid of bingeing, or afraid to eat it at all?",
+        chips: ["I'm afraid I'll binge", "I'm scared to eat it"],
+      },
+    ],
+  },
+  {
+    id: 'missing-old-body',
+    rank: RANK.circumstance + 3,
+    cues: [
+      'at least i was (?:thin|skinny|small)|old (?:photos|pics|pictures)|happier (?:then|when i)',
+    ],
+    why: 'Memory edits. It keeps the picture and the compliments, and drops the cold, the fear and everything you missed. That is why the past can look best on the days when recovery is hardest.',
+    lessonId: 'L34',
+    open: [
+      {
+        say: "Missing an earlier body is a real kind of grief, and you can feel it without going back. Pictures and memories leave a lot out. If you're looking at any, put them away for today. What was life like then, outside the frame?",
+        anyAnswer: {
+          say: 'Both can be true: you can miss parts of it, and it can have cost you dearly. Try writing down what it took from you, to read when the pictures start talking. Your next meal still goes ahead.',
+        },
+      },
+    ],
+  },
+  {
+    id: 'not-understood-by-others',
+    rank: RANK.circumstance + 4,
+    cues: [
+      '(?:she|he|they|mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends|people) (?:just )?(?:does|do|did|will) not (?:even |really )?(?:get it|understand|believe|listen|take (?:it|me) seriously)',
+      '(?:said|says|told me|tell me|telling me|tells me) (?:to )?just (?:eat|stop|have|get over)|(?:making|forcing|nagging|pressuring) me (?:to )?eat|food police',
+    ],
+    open: [
+      {
+        say: "It's lonely when the people near you don't get it. This isn't a choice or a matter of willpower, whatever they think. It can help to ask for one specific thing, such as \"Please don't comment on my plate, just sit with me\". What would you most like them to do?",
+        anyAnswer: {
+          say: "You're allowed to ask for what helps. Try it in writing, or at a calm time away from food. Eating disorder charities have guides for families that can do some of the explaining for you.",
+        },
+      },
+    ],
+  },
+  {
+    id: 'not-the-type',
+    rank: RANK.circumstance + 4,
+    cues: [
+      '(?:i am|as|being) an? (?:\\w+ ){0,4}(?:man|guy|bloke|male)|too old (?:for|to)|at my age|teenage girls?|girls? (?:problem|thing|disease)|grown (?:man|woman|adult)',
+    ],
+    open: [
+      {
+        say: "Eating problems affect people of every age, gender and size, and the stereotype keeps many of them silent for years. You belong here as much as anyone. What's been happening for you?",
+        chips: ['I keep bingeing', "I've been restricting", 'I keep purging'],
+      },
+    ],
+  },
+  {
+    id: 'new-here',
+    rank: RANK.vague + 3,
+    cues: [
+      'i am new|first time (?:using|here|on)|just (?:got |been |was )?diagnosed|i have (?:an eating disorder|anorexia|bulimia|bed|binge eating disorder|arfid|osfed)|i am (?:anorexic|bulimic)|(?:starting|started|in) recovery|relationship with food',
+    ],
+    open: [
+      {
+        say: "I'm glad you're here. You don't need to have it worked out. The steadiest place to begin is eating regularly, with a doctor or therapist alongside if you can. What's been hardest lately?",
+        chips: [
+          'I keep bingeing',
+          "I'm scared to eat",
+          'I keep purging',
+          'I feel bad about my body',
+        ],
+      },
+    ],
+  },
+  {
+    id: 'does-it-work',
+    rank: RANK.vague + 7,
+    aside: true,
+    cues: [
+      '^(?:but |and )?(?:does|will|would) (?:it|this|that|any of this) (?:even |actually |really )?(?:work|help)',
+    ],
+    open: [
+      {
+        say: "I can't promise that. What I suggest draws on treatments that help many people, but this app hasn't been tested in a trial and doesn't replace care. You could try one step as an experiment, and judge by what happens.",
+      },
+    ],
+  },
+  {
+    id: 'reaching-out',
+    rank: RANK.vague + 7,
+    aside: true,
+    cues: [
+      'i (?:could|will|can|might|just|have|am going to)? ?(?:text|call|ring|message|texted|called|rang|messaged) (?:my|him|her|them|a friend|someone)',
+    ],
+    open: [
+      {
+        say: "Reaching for a person is a good move, and it isn't easy. You can keep it simple: \"I'm having a hard time, can you keep me company?\" If they don't answer straight away, that isn't a no.",
+      },
+    ],
+  },
+  {
+    id: 'wants-the-tool',
+    rank: RANK.vague + 6,
+    aside: true,
+    cues: [
+      '(?:start|open|use|try|need) (?:the |a |an )?(?:urge )?tool|breathing exercises?|help me breathe|ground me|grounding',
+    ],
+    open: [
+      {
+        say: 'You can start it from here. It asks a couple of quick things first, so that it offers what fits. Come back afterwards if you like, however it goes.',
+        action: urgeTool('other'),
+      },
+    ],
+  },
+];

@@ -1,0 +1,44 @@
+import type { Cues } from './script';
+
+// Families of words, for recognising a message by what it combines when no phrase fits.
+
+export const MEALS: Cues = ['breakfast|brunch|lunch|dinner|supper|meals?|snacks?|plate'];
+export const FOODS: Cues = [
+  ...MEALS,
+  'foods?|carbs|sugar|dessert|pudding|leftovers|takeaways?|takeout|fast food|junk|treats?|groceries|fridge|cupboards?|pantry',
+  'chocolates?|cakes?|biscuits?|cookies?|crisps|chips|fries|pizzas?|bread|pasta|rice|cereal|ice cream|sweets|candy|sandwich(?:es)?|toast|burgers?|dough?nuts?|donuts?|muffins?|brownies?|cheese|butter|nutella|pastr(?:y|ies)|bagels?|noodles|curry|oreos|yogh?urt|soup|salad|mcdonalds|kfc|dominos',
+];
+export const EATING: Cues = [...FOODS, 'eat|eats|eating|ate|eaten|bites?'];
+export const ATE: Cues = [
+  'ate|eaten|had|finished|went through|got through|emptied|cleared|downed|smashed|destroyed',
+];
+export const A_LOT: Cues = [
+  'whole|entire|loads|tons|the lot|so many|too many|so much|too much|packets?|packs?|tubs?|boxes|box|jar|loaf|bags?|bowls|family size|everything|all of (?:it|them)',
+];
+export const VERY_LITTLE: Cues = [
+  'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
+];
+export const DAYS: Cues = [
+  'day (?:\\d+|two|three|four|five)|(?:\\d+|two|three|four|five|few|several|for) days|(?:second|third|fourth) day|all week',
+];
+export const WANTING: Cues = [
+  'want|wanna|crave|tempted|itching|calling|ordered|ordering|bought|buying|on (?:the|its|their) way|delivery|resist|trust myself|thinking about|drive thru|eyeing|deliveroo|doordash|uber eats',
+];
+export const FEAR: Cues = [
+  'scared|scary|scares|afraid|terrified|terrifying|frighten\\w+|anxious|anxiety|panic\\w*|dread\\w*|nervous|freaking|frozen|freeze|impossible|can not (?:do|face|bring|make|start|pick)|crying (?:over|at|into)|too (?:big|hard)',
+];
+export const REMORSE: Cues = [
+  'guilt|guilty|regret\\w*|ashamed|disgust\\w+|gross|awful|horrible|terrible|hate myself|feel (?:so |really )?(?:bad|sick|shit|like (?:shit|crap))|wish i (?:have|did) not|should not have|greedy|why did i',
+];
+export const BODY_WORDS: Cues = [
+  'body|thighs?|stomach|belly|tummy|face|arms|legs|hips|chin|waist|cheeks|rolls|skin|size|shape|how i look|way i look|myself in',
+];
+export const DISLIKE: Cues = [
+  'hate|hating|disgust\\w+|gross|ugly|big|bigger|huge|fat|wide|round|puffy|wrong|touch|touching|jiggl\\w+|stand|bear|hide|cry|crying|awful|horrible|repuls\\w+|uncomfortable|sticks? out|went up|gone up',
+];
+export const PEOPLE_WORDS: Cues = [
+  'mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends?|sister|brother|aunt|uncle|nan|gran\\w*|in law|kids|flatmates?|roommates?|housemates?|coworkers?|colleagues?|boss|everyone|people|someone|he|she|they',
+];
+export const REMARKED: Cues = [
+  'said|says|told|asked|joked|jokes?|pointed out|mentioned|remark\\w*|called|compliment\\w*|laughed',
+];
