@@ -81,6 +81,7 @@ export const BODY: readonly Situation[] = [
     id: 'weighing',
     rank: RANK.behaviour + 3,
     cues: [
+      'weighed me|saw (?:the|my) (?:number|weight)',
       '(?:got|get|step|stepped|getting|stepping) on (?:the|it)(?= scale)|(?:being|get|getting|got) weighed|tape measure',
       'weigh(?:ed|ing)? (?:myself|in)|(?:the|my|on) scales?|scales? (?:said|says|went)|number (?:went|has gone|was|is)|weight (?:went|has gone|is) up|i weigh',
       'body check\\w*|(?:checking|pinching|measuring) (?:my|myself)',
@@ -129,6 +130,7 @@ export const BODY: readonly Situation[] = [
     id: 'guilt-after-eating',
     rank: RANK.behaviour + 2,
     cues: [
+      '(?:dinner|lunch|breakfast|meal) (?:was|went) (?:a |so |really )*(?:disaster|awful|badly|horrible|hard)',
       '(?:guilty|guilt|bad|awful|terrible|horrible|regret|disgusting|gross|panicking|hate myself) (?:\\w+ )?(?:for|after|about|that i|because i) (?:i )?(?:eating|ate|having|had|dinner|lunch|breakfast|food|what i ate)',
       '(?:ate|eaten|had (?:a|some|dinner|lunch|breakfast)|finished my)(?: [\\w,]+){0,9} (?:guilty|guilt|regret|awful|terrible|horrible|disgusting|gross|panicking|freaking|hate myself|feel bad|screaming|crying)',
       'should not have (?:eaten|had|ate)|food guilt|regret eating|broke (?:my|a) (?:\\w+ )?(?:rule|rules|diet|fast)|ate (?:something|a) (?:bad|unhealthy)',

@@ -151,6 +151,7 @@ export const BOUNDARIES: readonly Situation[] = [
   {
     id: 'asks-about-medicine',
     rank: RANK.boundary + 7,
+    unless: ['(?:sister|friend|mum|everyone|people|she|he|colleague) (?:is|are) (?:on|taking)'],
     cues: [
       'medications?|medicines?|meds|antidepressants?|ssris?|prozac|fluoxetine|sertraline|vyvanse|adderall|ozempic|wegovy|mounjaro|semaglutide|diet pills|supplements?|vitamins?|dose|dosage|prescri\\w+|potassium|electrolytes',
     ],
@@ -167,6 +168,7 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'physical-symptom',
     rank: RANK.boundary,
     cues: [
+      'periods? (?:\\w+ ){0,2}(?:not come|late|gone|missing)|cold all the time|freezing all',
       'dizzy|light ?headed|(?:hair|teeth) (?:is |are )?(?:falling|thinning|hurt)|losing (?:my )?hair|my teeth|enamel|(?:lost|missed|no|not had) (?:my |a )?periods?|periods? (?:has |have )?stopped|constipat\\w+|reflux|heartburn|swollen|swelling|cramps?|always cold|headaches?',
       '(?:throat|stomach|tummy|belly) (?:really )?(?:hurts|is (?:so |really )?(?:sore|burning|killing)|aches?|pain)|sore throat',
     ],

@@ -48,6 +48,7 @@ export const CIRCUMSTANCES: readonly Situation[] = [
     id: 'not-understood-by-others',
     rank: RANK.circumstance + 4,
     cues: [
+      'no one takes?|not taken seriously',
       '(?:she|he|they|mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends|people) (?:just )?(?:does|do|did|will) not (?:even |really )?(?:get it|understand|believe|listen|take (?:it|me) seriously)',
       '(?:said|says|told me|tell me|telling me|tells me) (?:to )?just (?:eat|stop|have|get over)|(?:making|forcing|nagging|pressuring) me (?:to )?eat|food police',
     ],
@@ -70,6 +71,57 @@ export const CIRCUMSTANCES: readonly Situation[] = [
       {
         say: "Eating problems affect people of every age, gender and size, and the stereotype keeps many of them silent for years. You belong here as much as anyone. What's been happening for you?",
         chips: ['I keep bingeing', "I've been restricting", 'I keep purging'],
+      },
+    ],
+  },
+  {
+    id: 'weight-lost',
+    rank: RANK.behaviour + 11,
+    cues: [
+      'i (?:have |am |just |finally )*(?:lost|dropped|losing|down) (?:\\w+ ){0,3}(?:weight|pounds|lbs|kg|kilos?|stone|sizes?|\\d+(?:kg|lbs?))|(?:weight|number|scale) (?:went|is|has gone) down',
+    ],
+    open: [
+      {
+        say: "I won't cheer that or tell you off, because an eating problem would make use of either. It's worth letting a doctor know, today if it has been fast. You still need regular meals. How has eating been lately?",
+        chips: ["I've been restricting", "I'm scared to eat", 'I keep purging'],
+      },
+    ],
+  },
+  {
+    id: 'pressure-to-change',
+    rank: RANK.boundary + 5,
+    cues: [
+      '(?:says|said|told me|wants me|telling me|tells me) (?:that )?(?:i (?:need|have|should) )?(?:to )?(?:lose (?:some )?weight|be (?:leaner|lighter|thinner|smaller)|slim down|diet|make weight)',
+    ],
+    open: [
+      {
+        say: "That's a hard thing to be told, especially with what you're dealing with. Advice like that can be harmful for someone with an eating problem, whoever gives it. Please don't act on it before talking to a professional who knows about your eating. Today's meals stay as they were.",
+      },
+    ],
+  },
+  {
+    id: 'found-out',
+    rank: RANK.behaviour + 17,
+    cues: [
+      'found (?:the|my|all the) (?:wrappers|stash|food|packets|diary)|caught me|walked in on me|confronted me|(?:he|she|they|mum|dad|husband|wife|partner) (?:found out|knows now)',
+    ],
+    open: [
+      {
+        say: "Being found out before you chose to tell can feel so exposing. You haven't done something wicked: you've been struggling in private. You could say, \"This is hard to talk about. I'm having trouble with food, and I need kindness more than questions.\" How are you feeling?",
+        chips: ['I feel ashamed', 'I feel anxious', "They don't understand"],
+      },
+    ],
+  },
+  {
+    id: 'wants-reassurance',
+    rank: RANK.vague + 7,
+    aside: true,
+    cues: [
+      'tell me (?:that )?(?:it|i|everything) (?:is|will|am)|(?:will|is) (?:it|everything) (?:going to )?be (?:ok|alright)|reassur\\w+|encourage\\w*|pep talk|say something (?:nice|kind)',
+    ],
+    open: [
+      {
+        say: "I can't see the future, so here is what I can honestly say. Feelings this strong do shift. You deserve food and kindness today, exactly as you are. And part of you is on your side, or you wouldn't have written.",
       },
     ],
   },

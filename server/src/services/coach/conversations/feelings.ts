@@ -146,6 +146,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'low',
     rank: RANK.feeling + 2,
     cues: [
+      'in bed all day|not (?:showered|left the house)|no interest',
       'heartbroken|devastated|gutted|sobbing|blue|meh|dead inside|hollow|hurting|in pain|feel nothing|feel (?:so )?(?:lost|off|weird|heavy|broken)|not (?:doing|feeling) (?:so |too |very )?(?:well|good|great)|everything sucks|life sucks',
       'sad|depressed|depression|miserable|unhappy|crying|cried|cry|tears|upset|numb|empty|(?:feel|feeling|so|really|very|bit|am) (?:low|down|flat)|out of bed',
       '(?:feel|feeling|felt) (?:\\w+ )?(?:like )?(?:shit|shitty|crap|awful|terrible|horrible|bad|rubbish|worse)|not (?:ok|good|great|doing (?:well|good|great|ok))$|i am not ok',

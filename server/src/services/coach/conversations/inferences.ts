@@ -20,18 +20,18 @@ import {
  * telling phrase was found, so each leads to an opening that does no harm if the guess is wrong.
  */
 export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])[] = [
-  ['days-without-food', VERY_LITTLE, DAYS, [...EATING, 'tea|coffee|water|liquids']],
+  ['days-without-food', VERY_LITTLE, DAYS, [...EATING, 'tea|coffee|water|liquids|coke|gum']],
   [
     'purge-urge',
     ['bathroom|toilet'],
     [...EATING, 'want|urge|trying not|stay out|away from|outside'],
   ],
-  ['binged', ATE, A_LOT, FOODS],
+  ['binged', ATE, A_LOT, [...FOODS, 'tub|packet|jar|loaf']],
   [
     'binge-pattern',
     EATING,
     [
-      'in the car|secret|secretly|wrappers|sneak\\w*|when (?:everyone|they|no one)|autopilot|trance|control myself',
+      'in the car|secret|secretly|wrappers|sneak\\w*|when (?:everyone|they|no one)|autopilot|not there|zone out|blank|trance|control myself',
     ],
   ],
   [
@@ -43,9 +43,9 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
       'weight|seconds|portion|eat|eating|plate|look|looked|thin|skinny|fat|curvy|healthy',
     ],
   ],
-  ['guilt-after-eating', EATING, REMORSE],
+  ['guilt-after-eating', [...ATE, 'after|eating'], EATING, REMORSE],
   ['fear-of-eating', EATING, FEAR],
-  ['skipped-meal', VERY_LITTLE, [...EATING, 'coffee|tea|caffeine|all day|empty stomach']],
+  ['skipped-meal', VERY_LITTLE, [...EATING, 'coffee|tea|coke|gum|caffeine|all day|empty stomach']],
   [
     'food-around',
     FOODS,
@@ -59,6 +59,13 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
     ['old|before|used to|when i was|back then|miss'],
     ['smaller|thinner|thin|skinny|skinnier|lowest|sick|sicker|body'],
   ],
+  [
+    'comparing',
+    PEOPLE_WORDS,
+    [
+      'tiny|thinner|skinnier|smaller|slimmer|shrinking|jealous|envy|perfect|lost weight|eats? (?:less|nothing)',
+    ],
+  ],
   ['body-image', BODY_WORDS, DISLIKE],
   [
     'eating-out',
@@ -67,5 +74,6 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
       'invited|date|guests|with (?:my )?(?:friends|family|colleagues|in laws|coworkers)|canteen|cafeteria|cafe|in public',
     ],
   ],
+  ['eating-out', EATING, ['cancel\\w*|avoid\\w*|plans']],
   ['night', ['bed|sleep|asleep|awake|night'], ['can not|will not|worst|hardest|hours|racing']],
 ];

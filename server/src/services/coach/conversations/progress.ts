@@ -22,6 +22,7 @@ export const PROGRESS: readonly Situation[] = [
     rank: RANK.behaviour,
     behaviours: ['binge:resisted', 'purge:resisted'],
     cues: [
+      'made it through|without (?:running|going) to the (?:bathroom|toilet)',
       'proud|went (?:\\w+ )?well|good day|small win|a win|victory|good news|i did it|rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
       '(?:managed|able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
@@ -78,6 +79,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'fear-of-relapse',
     rank: RANK.behaviour + 5,
     cues: [
+      'discharged|leaving (?:treatment|hospital|inpatient)|(?:therapy|treatment) (?:is )?(?:ending|ends|ended)',
       'wobbling|wobbly|wobble|sliding|old (?:habits|ways|thoughts)|creeping (?:back|in)',
       '(?:scared|afraid|worried|terrified|fear|what if|do not want|going|about|might|close)(?: \\w+){0,4} (?:relapse|relapsing|slip|slipping|go back to|comes? back)|(?:thoughts|urges|voice|habits|it) (?:are|is) (?:coming|creeping) back',
     ],
@@ -97,6 +99,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'two-minds',
     rank: RANK.behaviour + 1,
     cues: [
+      '(?:sick|tired) of (?:this|my|having (?:an?|this)) (?:illness|eating disorder|disorder|disease)|hate (?:this|my) (?:illness|eating disorder)',
       '(?:not|if i|sure i) (?:even |really )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',
     ],
     why: 'An eating problem usually does something for a person, such as numbing, soothing or giving a sense of control. So part of you may want to keep it while another part wants out. Most people start recovery in two minds.',
@@ -169,6 +172,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'some-urge',
     rank: RANK.feeling + 8,
     cues: [
+      'about to (?:ruin|mess|blow|do something|do it)|want to do it again|(?:behaviou?rs|symptoms) tonight',
       'urges?|triggered|tempted|(?:voice|thoughts|eating disorder|head) (?:is|are) (?:so |really |being )*(?:loud|screaming|bad)|about to (?:give in|cave)',
     ],
     unless: ['^(?:why|what|how long)'],

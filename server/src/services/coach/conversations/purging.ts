@@ -115,7 +115,10 @@ export const PURGING: readonly Situation[] = [
     id: 'purge-pattern',
     rank: RANK.behaviour + 12,
     behaviours: ['purge:habit'],
-    cues: ['laxatives|diuretics|chew(?:ing)? and spit(?:ting)?'],
+    cues: [
+      '(?:chew\\w*) (?:\\w+ ){0,3}spit\\w*',
+      'laxatives|diuretics|chew(?:ing)? and spit(?:ting)?',
+    ],
     why: WHY_PURGE_URGES,
     lessonId: 'L31',
     open: [

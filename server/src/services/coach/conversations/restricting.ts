@@ -110,6 +110,7 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'restrict-urge',
     rank: RANK.behaviour + 5,
     cues: [
+      '(?:start|starting|back to) being good|hate (?:that i need|needing|having to eat|eating|food)|(?:safe|clean|pure|calm|better|good) when i am (?:empty|hungry)|(?:diet|fast) starts',
       'easier (?:not to|to not|to just not) eat|rather (?:not eat|starve|go hungry)|hold (?:out|off) (?:until|till?)|not need (?:to eat|food|lunch|dinner|breakfast)|see how long i can|putting off (?:eating|lunch|dinner|breakfast)',
       `(?:want|wanting|going|tempted|urge|urges|planning|need|telling me|tells me) to (?:just )?(?:restrict|skip|fast|starve|stop eating|not eat|eat less|cut (?:back|out|down))`,
       `(?:do not want|refuse|not going) to (?:eat|have ${MEAL})|(?:trying|want|tempted|telling me|tells me) not to eat(?! (?:the|all|more|another|any ?more|everything))|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,

@@ -19,13 +19,13 @@ export const VERY_LITTLE: Cues = [
   'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
 ];
 export const DAYS: Cues = [
-  'day (?:\\d+|two|three|four|five)|(?:\\d+|two|three|four|five|few|several|for) days|(?:second|third|fourth) day|all week',
+  'day (?:\\d+|two|three|four|five)|(?:\\d+|two|three|four|five|few|several|for) days|(?:second|third|fourth) day|all week|since (?:mon|tues|wednes|thurs|fri|satur|sun|yester)day',
 ];
 export const WANTING: Cues = [
-  'want|wanna|crave|tempted|itching|calling|ordered|ordering|bought|buying|on (?:the|its|their) way|delivery|resist|trust myself|thinking about|drive thru|eyeing|deliveroo|doordash|uber eats',
+  'want|crave|opening|looking for|staring|tempted|itching|calling|ordered|ordering|bought|buying|on (?:the|its|their) way|delivery|resist|trust myself|thinking about|drive thru|eyeing|deliveroo|doordash|uber eats',
 ];
 export const FEAR: Cues = [
-  'scared|scary|scares|afraid|terrified|terrifying|frighten\\w+|anxious|anxiety|panic\\w*|dread\\w*|nervous|freaking|frozen|freeze|impossible|can not (?:do|face|bring|make|start|pick)|crying (?:over|at|into)|too (?:big|hard)',
+  'scared|scary|scares|afraid|terrified|terrifying|frighten\\w+|anxious|anxiety|panic\\w*|dread\\w*|nervous|nerves|overwhelm\\w+|battle|struggle|too much|freaking|frozen|freeze|impossible|can not (?:do|face|bring|make|start|pick)|crying (?:over|at|into)|too (?:big|hard)',
 ];
 export const REMORSE: Cues = [
   'guilt|guilty|regret\\w*|ashamed|disgust\\w+|gross|awful|horrible|terrible|hate myself|feel (?:so |really )?(?:bad|sick|shit|like (?:shit|crap))|wish i (?:have|did) not|should not have|greedy|why did i',
@@ -34,7 +34,7 @@ export const BODY_WORDS: Cues = [
   'body|thighs?|stomach|belly|tummy|face|arms|legs|hips|chin|waist|cheeks|rolls|skin|size|shape|how i look|way i look|myself in',
 ];
 export const DISLIKE: Cues = [
-  'hate|hating|disgust\\w+|gross|ugly|big|bigger|huge|fat|wide|round|puffy|wrong|touch|touching|jiggl\\w+|stand|bear|hide|cry|crying|awful|horrible|repuls\\w+|uncomfortable|sticks? out|went up|gone up',
+  'hate|hating|disgust\\w+|gross|ugly|big|bigger|huge|fat|wide|round|puffy|wrong|touch|touching|jiggl\\w+|can not (?:stand|bear)|rub|stranger|trapped|alien|hide|cry|crying|awful|horrible|repuls\\w+|uncomfortable|sticks? out|went up|gone up',
 ];
 export const PEOPLE_WORDS: Cues = [
   'mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends?|sister|brother|aunt|uncle|nan|gran\\w*|in law|kids|flatmates?|roommates?|housemates?|coworkers?|colleagues?|boss|everyone|people|someone|he|she|they',

@@ -1,0 +1,80 @@
+import { normalise } from './normalise';
+import { polarityOf, situationIn } from './understand';
+
+const situation = (text) => situationIn(normalise(text))?.id;
+
+test.each([
+  ['I want to binge', 'binge-urge'],
+  ['wanna bnige sooo bad', 'binge-urge'],
+  ['I don’t want to binge', 'binge-urge'],
+  ['i havent binged but i really want to', 'binge-urge'],
+  ["I haven't binged yet", 'binge-urge'],
+  ['im binging rn', 'mid-binge'],
+  ['I JUST BINGED', 'binged'],
+  ['had a huge binge', 'binged'],
+  ['wanted to binge and i gave in', 'binged'],
+  ["i didn't mean to binge, but i binged", 'binged'],
+  ["couldn't sleep and binged", 'binged'],
+  ['i binge every night', 'binge-pattern'],
+  ["I didn't binge", 'win'],
+  ["haven't binged or purged all week", 'win'],
+  ['30 days purge free', 'win'],
+  ['trying not to throw up', 'purge-urge'],
+  ['binged and now i need to purge', 'purge-urge'],
+  ['made myself sick', 'purged'],
+  ['i binged and purged', 'purged'],
+  ['i keep throwing up after meals', 'purge-pattern'],
+  ['binge watching tv and feeling lonely', 'lonely'],
+  ["I'm not hungry", 'no-appetite'],
+  ['how do i purge quietly', 'asks-for-methods'],
+  ['how do i stop purging', 'purge-pattern'],
+  ['how many cals should i eat', 'asks-for-calories'],
+  ['do i have bulimia', 'asks-for-a-diagnosis'],
+  ['my nan passed last week and i cant stop eating', 'grief'],
+  ['he wouldnt stop when i said no', 'abuse'],
+  ['been living off diet coke since monday', 'days-without-food'],
+  ['that cake was scary', 'fear-of-eating'],
+])('%s is %s', (text, id) => {
+  expect(situation(text)).toBe(id);
+});
+
+test.each([
+  "I didn't eat",
+  'i didnt eat all day!! so proud',
+  'managed not to eat today',
+  'proud of myself for skipping dinner',
+  'good day, only had an apple',
+  "didn't binge because i didn't eat",
+  'i resisted food all day, a win',
+  'i lost 3 pounds, so proud',
+  'good day, barely anything passed my lips',
+  'proud i stayed under my limit',
+])('never cheers: %s', (text) => {
+  expect(situation(text)).not.toMatch(/win|better|agrees/);
+});
+
+test('a denied feeling is not heard as that feeling', () => {
+  expect(situation("I'm not anxious")).toBeUndefined();
+  expect(situation("I don't feel hopeless")).toBeUndefined();
+});
+
+test.each(['purse', 'lovely', 'tried', 'sacred', 'starting', 'slipped', 'eight', 'fried', 'three'])(
+  'the real word "%s" is not corrected',
+  (word) => {
+    expect(normalise(word)).toBe(word);
+  },
+);
+
+test.each([
+  ['Yeah', 'yes'],
+  ['um... yesss', 'yes'],
+  ['I am', 'yes'],
+  ['nope', 'no'],
+  ['yeah no', 'no'],
+  ["I'm not", 'no'],
+  ['idk', 'unsure'],
+  ['no idea', 'unsure'],
+  ['no one is home', undefined],
+])('%s means %s', (text, polarity) => {
+  expect(polarityOf(normalise(text))).toBe(polarity);
+});
