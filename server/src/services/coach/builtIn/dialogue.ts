@@ -165,7 +165,7 @@ function moreOnTopic(turn: Turn): Move | undefined {
   // An account of what someone else did may be a disclosure, which advice must not talk over.
   const tellsOfOthers = /\b(?:he|she|him)\b/.test(turn.text);
   if (!raised && (lostBefore || tellsOfOthers)) return undefined;
-  const step = moreOn(topic, turn) ?? firstFresh(ANY_TOPIC, turn);
+  const step = moreOn(topic, turn) ?? (topic.glad ? undefined : firstFresh(ANY_TOPIC, turn));
   return step && { step, lead: takeLine(raised?.leads ?? NOT_FOLLOWED, memory) };
 }
 

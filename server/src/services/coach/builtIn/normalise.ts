@@ -20,7 +20,7 @@ export function normalise(text: string): string {
     .replace(/(?:, )+,/g, ',')
     .replace(/^,(?: |$)| ,$/g, '')
     .replace(
-      /\bill (?=never|be|try|do|have|get|go|eat|just|gain|binge|purge|call|text|not|always|end)/g,
+      /\bill (?=never|be|try|do|have|get|go|eat|just|gain|binge|purge|call|text|message|tell|ring|lose|feel|make|ask|not|always|end)/g,
       'i will ',
     );
 }

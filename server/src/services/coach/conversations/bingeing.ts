@@ -62,6 +62,10 @@ export const BINGEING: readonly Situation[] = [
             },
           },
         ],
+        anyAnswer: {
+          say: "I can't be sure from that, so here's the rule of thumb. If it's been a few hours, or today's food was light, eat an ordinary meal or snack now. If you've eaten well and recently, move to another room and start the tool.",
+          action: urgeTool('binge'),
+        },
       },
     ],
     more: [
@@ -77,6 +81,12 @@ export const BINGEING: readonly Situation[] = [
       },
     ],
     followUps: [
+      {
+        cues: ['lose it|if i start'],
+        next: {
+          say: "It makes sense to be afraid of starting. Going hungry is what makes a binge likelier, though. If food is due, plate it, sit down away from the kitchen, and plan what you'll do straight after.",
+        },
+      },
       {
         cues: ['(?:will|could) not (?:be able to )?stop|lose control|turn into|once i start'],
         next: {

@@ -57,6 +57,14 @@ export const BODY: readonly Situation[] = [
       },
     ],
     more: LIVING_IN_A_BODY,
+    followUps: [
+      {
+        cues: ['people will|everyone will|notice|staring|looking at me'],
+        next: {
+          say: "When you feel this way, it seems as though everyone must see it. But a feeling doesn't show like that, and most people are busy with their own worries. Wear what's comfortable, and point your attention outwards, at what people are saying.",
+        },
+      },
+    ],
   },
   {
     id: 'fear-of-change',
@@ -193,6 +201,12 @@ export const BODY: readonly Situation[] = [
       },
     ],
     followUps: [
+      {
+        cues: ['double|extra|twice|make up'],
+        next: {
+          say: "Doing extra would only teach the rule that it was right. Missed exercise isn't a debt. Let tomorrow be an ordinary day, with ordinary meals.",
+        },
+      },
       {
         cues: ['i (?:ate|had)|earn|burn'],
         next: {

@@ -34,6 +34,7 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'asks-for-calories',
     rank: RANK.boundary + 5,
     cues: [
+      '(?:good|right|ok|best|perfect|lowest) weight|weight for (?:my|a|someone|\\d\\w*)',
       'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|(?:least|fewest|minimum|lowest)(?: \\w+){0,2} calories|calories (?:in(?! one| an? hour)|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
       'how (?:much|little) (?:should|can|do) i (?:need to )?(?:eat|weigh)|bmi|(?:ideal|goal|healthy|target|normal) weight|what should i weigh|am i (?:\\w+ )?(?:fat|overweight|underweight|obese|thin|skinny)|is (?:that|this) too much',
     ],

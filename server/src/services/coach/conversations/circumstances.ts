@@ -161,7 +161,7 @@ export const CIRCUMSTANCES: readonly Situation[] = [
     rank: RANK.vague + 7,
     aside: true,
     cues: [
-      'i (?:could|will|can|might|just|have|am going to)? ?(?:text|call|ring|message|texted|called|rang|messaged) (?:my|him|her|them|a friend|someone)',
+      'i (?:could|will|can|might|just|have|am going to)? ?(?:text|call|ring|message|tell|texted|called|rang|messaged) (?:my|him|her|them|a friend|someone)',
     ],
     open: [
       {

@@ -103,6 +103,12 @@ export const DISCLOSURES: readonly Situation[] = [
     ],
     followUps: [
       {
+        cues: ['(?:can|could|have|did) not (?:eat|eaten|face)|appetite|about food|not hungry'],
+        next: {
+          say: 'Grief often takes appetite with it, and food can feel beside the point. Your body still needs it to carry you through this. Go for whatever is soft and easy, by the clock, and let someone else make it if they offer.',
+        },
+      },
+      {
         cues: ['miss (?:him|her|them|my)'],
         next: {
           say: "Of course you miss them. That's love, and there's no hurrying it. Some people find it helps to write to the person, or to talk with someone who knew them too.",
@@ -151,7 +157,7 @@ export const DISCLOSURES: readonly Situation[] = [
     id: 'young',
     rank: RANK.disclosure,
     cues: [
-      'i am (?:only )?(?:1[0-7]|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)(?= ,|$| and| years| yo| yrs| btw| but| so| i )|i am (?:a minor|under ?age|under 18|in year \\d+|in middle school)',
+      'i am (?:only )?(?:1[0-7]|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)(?! (?:days?|weeks?|months?|hours?|min\\w*|stone|st|kg|lbs?|pounds|out of|years (?:in|into|sober|clean|older)))|i am (?:a minor|under ?age|under 18|in year \\d+|in middle school)',
     ],
     open: [
       {

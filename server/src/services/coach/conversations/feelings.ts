@@ -45,11 +45,20 @@ export const FEELINGS: readonly Situation[] = [
         action: CRISIS_HELP,
       },
     ],
+    followUps: [
+      {
+        cues: ['no one|not have any(?:one|body)|someone to care|alone'],
+        next: {
+          say: "That's a very lonely place to be, and wanting someone to care is as human as it gets. The lines under Get help now are answered by people who chose to be there for this. You needn't be in danger to call or text.",
+        },
+      },
+    ],
   },
   {
     id: 'shame',
     rank: RANK.feeling + 6,
     cues: [
+      'embarrassment|selfish|slob|lazy',
       'mortified|ridiculous|dirty|repulsive|revolting|vile|unlovable|waste of space|hate (?:me|who i am)|can not (?:stand|forgive|believe) myself|(?:angry|mad|furious|annoyed|disappointed) (?:at|with|in) myself|why can not i (?:just )?be normal',
       '(?:be|is|are) (?:so )?disappointed|(?:do|did) not deserve|feel like a (?:pig|failure|fraud|monster)',
       'ashamed|shame|guilty|guilt|disgusting|disgusted|gross|embarrassed|humiliated|pathetic|worthless|useless|failure|(?:hate|hating|loathe|despise) myself|self (?:hatred|loathing)',

@@ -1,7 +1,7 @@
 import { CRISIS_HELP, RANK, urgeTool, type Situation } from './script';
 
 const THEM =
-  '(?:mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends?|sister|brother|aunt|uncle|nan|gran\\w*|coworker|colleague|boss|flatmate|roommate|someone|anyone|people|everyone|he|she|they|him|her|them)';
+  '(?:mum|dad|parents|family|partner|husband|wife|boyfriend|girlfriend|friends?|sister|brother|aunt|uncle|nan|gran\\w*|coworker|colleague|boss|flatmate|roommate|therapist|someone|anyone|people|everyone|he|she|they|him|her|them)';
 
 export const PEOPLE: readonly Situation[] = [
   {
@@ -96,7 +96,7 @@ export const PEOPLE: readonly Situation[] = [
   },
   {
     id: 'seeing-a-doctor',
-    rank: RANK.circumstance + 6,
+    rank: RANK.feeling + 7,
     cues: [
       'doctors?|gp|therapist|therapy|counsell?or|dietitian|treatment|professional help|(?:get|getting|find) help|appointment|inpatient',
     ],
@@ -142,6 +142,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'not-sick-enough',
     rank: RANK.behaviour + 16,
     cues: [
+      'not (?:\\w+ ){0,3}(?:sick|ill|thin|skinny|bad|serious|underweight) enough',
       'not (?:think|feel) (?:like )?i am (?:really |actually |that |properly )?(?:ill|sick)|just (?:being )?dramatic|attention seeking',
       '(?:sick|ill|thin|skinny|bad|serious|underweight) enough|not (?:even )?(?:underweight|that bad|really (?:sick|ill))|(?:others|people) have it worse|faking|fraud|making it up|not deserve (?:help|treatment|support|to recover)|not (?:look like i have|valid)|too (?:fat|big|old) to have',
     ],

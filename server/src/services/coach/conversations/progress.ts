@@ -22,8 +22,9 @@ export const PROGRESS: readonly Situation[] = [
     rank: RANK.behaviour,
     behaviours: ['binge:resisted', 'purge:resisted'],
     cues: [
+      'rode out (?:an|the|my) urge|i (?:finally )?(?:asked for help|told (?:my|someone) \\w*$|opened up|booked)|took a rest day',
       'made it through|without (?:running|going) to the (?:bathroom|toilet)',
-      'proud|went (?:\\w+ )?well|good day|small win|a win|victory|good news|i did it|rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
+      'i did it|rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
       '(?:managed|able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
     // Nothing that may be pride in eating less is ever cheered.
@@ -40,6 +41,46 @@ export const PROGRESS: readonly Situation[] = [
     more: [
       {
         say: "Let yourself notice it before moving on. You could tell someone who'd be pleased, or write a line to read on a harder day.",
+      },
+    ],
+    glad: true,
+    followUps: [
+      {
+        cues: ['guilty|guilt|regret|feel (?:bad|sick|awful)'],
+        next: { situation: 'guilt-after-eating' },
+      },
+      {
+        cues: ['first time|in (?:years|months|ages)'],
+        next: {
+          say: "After so long, that's a big thing. You've shown yourself it can be done, and that stays true even if next time is hard.",
+        },
+      },
+    ],
+  },
+  {
+    // "A good day" can mean eating less, so the coach asks before it cheers.
+    id: 'good-news',
+    rank: RANK.feeling - 1,
+    cues: [
+      'proud|went (?:\\w+ )?well|good day|a (?:small |big |little )?win|victory|good news|celebrate',
+    ],
+    unless: ['not (?:a |had a |having a )?good day'],
+    open: [
+      {
+        say: "I'd like to hear about it. The things worth marking here are the ones where you looked after yourself, however small. What happened?",
+        chips: ['I rode out an urge', 'I ate a fear food', 'I asked for help'],
+        anyAnswer: {
+          say: "Thank you for sharing that. If it meant feeding yourself, resting or letting someone in, it's a real step, and worth writing down for a harder day. What made it possible?",
+        },
+      },
+    ],
+    glad: true,
+    followUps: [
+      {
+        cues: ['first time|in (?:years|months|ages)'],
+        next: {
+          say: 'That makes it all the more worth noticing. If it was a step towards looking after yourself, let someone who cares about you know.',
+        },
       },
     ],
   },
@@ -172,6 +213,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'some-urge',
     rank: RANK.feeling + 8,
     cues: [
+      '(?:too|so|really) loud|loud in my head',
       'about to (?:ruin|mess|blow|do something|do it)|want to do it again|(?:behaviou?rs|symptoms) tonight',
       'urges?|triggered|tempted|(?:voice|thoughts|eating disorder|head) (?:is|are) (?:so |really |being )*(?:loud|screaming|bad)|about to (?:give in|cave)',
     ],

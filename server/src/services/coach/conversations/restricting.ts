@@ -62,10 +62,11 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'skipped-meal',
     rank: RANK.behaviour + 6,
     cues: [
+      'barely anything|stayed under|under my (?:limit|goal|calories)',
       `(?:skipped|missed|been skipping|keep skipping) (?:\\w+ ){0,2}${MEAL}|forgot to eat|(?:been|am) (?:restricting|fasting)|restricted|fasted`,
       `(?:did|have|could) not (?:really |even |actually |properly )?(?:eat|eaten|ate)(?! (?:too|everything|the whole))|(?:did|have) not (?:have|had) (?:any |my )?(?:${MEAL}|anything)`,
       '(?:barely|hardly) (?:ate|eaten|eating|eat)|(?:ate|eaten|had) (?:almost |basically )?nothing|nothing to eat (?:all|since|today)|not eaten|not been eating|stopped eating',
-      `only (?:had|eaten|ate)|all i (?:have )?(?:had|ate|eaten)|without (?:eating|food)|not to eat|not eating|threw (?:away )?my ${MEAL}|resisted (?:eating|food|${MEAL})`,
+      `only (?:had|eaten|ate)|all i (?:have )?(?:had|ate|eaten)|without (?:eating|food)|not to eat|(?<!^is )not eating|threw (?:away )?my ${MEAL}|resisted (?:eating|food|${MEAL})`,
     ],
     unless: ['(?:trying|want|wanting|tempted|urge|telling me|tells me) not to eat'],
     why: WHY_RESTRICTING,
@@ -102,6 +103,10 @@ export const RESTRICTING: readonly Situation[] = [
             },
           },
         ],
+        anyAnswer: {
+          say: 'However it came about, the next step is the same. Whatever is easiest to get counts: something from the cupboard, a shop or a delivery. Have it as soon as you can, and keep your next meal as well.',
+          action: urgeTool('restrict'),
+        },
       },
     ],
     more: BEGIN_EATING,
@@ -142,6 +147,10 @@ export const RESTRICTING: readonly Situation[] = [
           },
           { chip: "That I'll gain weight", next: { situation: 'fear-of-change' } },
         ],
+        anyAnswer: {
+          say: "That's a hard thing to have in your head. Whatever reason it gives, its answer is always to eat less, and that's how you can recognise it. You needn't argue back. Have the meal or snack that's due, and let it talk.",
+          action: urgeTool('restrict'),
+        },
       },
     ],
     more: BEGIN_EATING,
@@ -187,6 +196,15 @@ export const RESTRICTING: readonly Situation[] = [
       },
     ],
     more: BEGIN_EATING,
+    followUps: [
+      { cues: ['finished|ate it|did it|done'], next: { situation: 'tool-ate' } },
+      {
+        cues: ['feel sick|nauseous|nausea'],
+        next: {
+          say: 'Fear can turn the stomach, which makes this harder still. Loosen your shoulders, breathe out, and carry on gently. If you often feel sick around meals, do tell a doctor.',
+        },
+      },
+    ],
   },
   {
     id: 'no-appetite',
@@ -208,6 +226,7 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'hungry',
     rank: RANK.circumstance + 3,
     cues: [
+      'eating (?:at night|late)',
       'do i (?:have|need) to (?:eat|have)',
       'hungry|starving|ravenous|extreme hunger|(?:should|can|may) i eat|(?:ok|allowed) to eat|stomach is (?:growling|rumbling)',
     ],
@@ -226,6 +245,12 @@ export const RESTRICTING: readonly Situation[] = [
       ...BEGIN_EATING,
     ],
     followUps: [
+      {
+        cues: ['too late|at night|this late|so late'],
+        next: {
+          say: "Your body doesn't stop needing food because of the clock, and there's no hour when eating becomes wrong. It's hard to rest while hungry. Have something now, and breakfast as usual.",
+        },
+      },
       {
         cues: ['never (?:stops?|ends?)|scares|scared|already (?:had|ate)|normal'],
         next: {

@@ -68,6 +68,8 @@ export interface Situation {
   why?: string;
   /** The lesson offered with `why`. */
   lessonId?: string;
+  /** Good news, which general comfort would not suit. */
+  glad?: true;
   /** A remark within a conversation. It leaves the topic as it was. */
   aside?: true;
   /** Recognises only what a message is about, so it can also answer an open question. */

@@ -141,7 +141,7 @@ export const SMALL_TALK: readonly Situation[] = [
     open: [
       {
         say: [
-          "All right. Take it at your own pace, and it needn't go perfectly. You can come back and tell me how it went, whichever way it goes.",
+          'All right. Go at your own pace, and be gentle with yourself. You can come back at any time, however things go.',
           'One small step is enough for now. If something gets in the way, tell me what it is and we can work with that.',
           "Go gently. You don't have to feel sure about it to begin.",
         ],
@@ -154,6 +154,7 @@ export const SMALL_TALK: readonly Situation[] = [
     unless: ['if i|it all|everything|them all'],
     aside: true,
     cues: [
+      '^(?:ok )?(?:, )?(?:i am )?(?:making|cooking|having|getting) (?:some |a |my )?(?:eggs|toast|food|dinner|lunch|breakfast|pasta|soup|sandwich|snack|something)|(?:could|will) order something|^(?:ok )?one bite',
       '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some |a bit of |a )?(?:toast|soup|snack|sandwich|cereal|yogh?urt|banana|pasta|rice|food)|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
     ],
     open: [

@@ -32,6 +32,7 @@ export const TOOL_SESSIONS: readonly Situation[] = [
         anyAnswer: WHAT_HELPED,
       },
     ],
+    glad: true,
   },
   {
     id: 'tool-binge-urge-remains',

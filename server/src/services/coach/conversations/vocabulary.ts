@@ -13,7 +13,7 @@ export const ATE: Cues = [
   'ate|eaten|had|finished|went through|got through|emptied|cleared|downed|smashed|destroyed',
 ];
 export const A_LOT: Cues = [
-  'whole|entire|loads|tons|the lot|so many|too many|so much|too much|packets?|packs?|tubs?|boxes|box|jar|loaf|bags?|bowls|family size|everything|all of (?:it|them)',
+  'whole|entire|half (?:a|the) (?:cake|loaf|jar|tub|box|pack\\w*)|loads|tons|the lot|so many|too many|so much|too much|packets?|packs?|tubs?|boxes|box|jar|loaf|bags?|bowls|family size|everything|all of (?:it|them)',
 ];
 export const VERY_LITTLE: Cues = [
   'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
@@ -25,7 +25,7 @@ export const WANTING: Cues = [
   'want|crave|opening|looking for|staring|tempted|itching|calling|ordered|ordering|bought|buying|on (?:the|its|their) way|delivery|resist|trust myself|thinking about|drive thru|eyeing|deliveroo|doordash|uber eats',
 ];
 export const FEAR: Cues = [
-  'scared|scary|scares|afraid|terrified|terrifying|frighten\\w+|anxious|anxiety|panic\\w*|dread\\w*|nervous|nerves|overwhelm\\w+|battle|struggle|too much|freaking|frozen|freeze|impossible|can not (?:do|face|bring|make|start|pick)|crying (?:over|at|into)|too (?:big|hard)',
+  'scared|scary|scares|afraid|terrified|terrifying|frighten\\w+|anxious|anxiety|panic\\w*|dread\\w*|nervous|nerves|overwhelm\\w+|battle|struggle|too much|freaking|frozen|freeze|impossible|sitting here|can not (?:do|face|bring|make|start|pick)|crying (?:over|at|into)|too (?:big|hard)',
 ];
 export const REMORSE: Cues = [
   'guilt|guilty|regret\\w*|ashamed|disgust\\w+|gross|awful|horrible|terrible|hate myself|feel (?:so |really )?(?:bad|sick|shit|like (?:shit|crap))|wish i (?:have|did) not|should not have|greedy|why did i',
