@@ -1,6 +1,8 @@
+import type { LiveRecord, RecordPage } from '@companion/core/model/records';
 import type { Locator, Page } from '@playwright/test';
 
 import { button } from '.';
+import type { TestAccount } from './accounts';
 
 export interface UrgeChoices {
   type?: string;
@@ -38,4 +40,12 @@ export async function rateUrge(page: Page, intensity: number, outcome: string): 
   await radio(page, `${intensity}`).click();
   await button(page, 'Next').click();
   await button(page, new RegExp(`^${outcome}\\.`)).click();
+}
+
+/** The member's sessions as the server holds them. */
+export async function sessionsOf({ api }: TestAccount): Promise<LiveRecord<'urge-session'>[]> {
+  const { records } = await api<RecordPage>('GET', '/records');
+  return records.flatMap((record) =>
+    !record.deleted && record.type === 'urge-session' ? [record] : [],
+  );
 }
