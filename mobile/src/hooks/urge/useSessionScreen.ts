@@ -1,6 +1,6 @@
 import type { RunningSession, SessionEvent } from '@companion/core/rules/urge/session';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { goHome } from '@/lib/navigation';
 
@@ -25,7 +25,8 @@ export function useSessionScreen(): SessionScreen {
   if (running && running !== shown) setShown(running);
 
   const id = shown?.id;
-  const isOver = running === null;
+  // The answer just given is drawn before the next screen is built.
+  const isOver = useDeferredValue(running === null);
   useFocusEffect(
     useCallback(() => {
       if (!isOver) return;

@@ -10,7 +10,7 @@ import {
   type RankedTool,
 } from '@companion/core/rules/urge/toolOrder';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { useAccount, useIsInCrisis, useIsSubscribed } from '@/hooks/account/useAccount';
@@ -39,6 +39,7 @@ export interface UrgePicker extends Answers {
   foodDue: boolean;
   tools: RankedTool[];
   atLimit: boolean;
+  starting: boolean;
   answer: (change: Partial<Answers>) => void;
   start: () => void;
 }
@@ -56,7 +57,9 @@ export function useUrgePicker(askedType: UrgeType | undefined, fromCoach: boolea
   const access = { entitled: useIsSubscribed(), inCrisis: useIsInCrisis() };
   const atLimit = !canStartSession(spent, useToday(), access);
 
-  const isRunning = useRunningSession() !== null;
+  // Start shows that it was pressed before the session's screen is built.
+  const starting = useRunningSession() !== null;
+  const isRunning = useDeferredValue(starting);
   useFocusEffect(
     useCallback(() => {
       if (isRunning) router.replace('/urge/session');
@@ -108,5 +111,5 @@ export function useUrgePicker(askedType: UrgeType | undefined, fromCoach: boolea
     setBegun(begun + 1);
   }
 
-  return { ...answers, ...situation, toolId, minutes, tools, atLimit, answer, start };
+  return { ...answers, ...situation, toolId, minutes, tools, atLimit, starting, answer, start };
 }

@@ -1,7 +1,8 @@
 import { describeChange, OUTCOME_HINTS } from '@companion/core/content/urge/aftercare';
 import { outcomeLabel } from '@companion/core/content/urge/labels';
 import { SECOND_MS } from '@companion/core/model/time';
-import type { ReactElement } from 'react';
+import type { ChosenOutcome } from '@companion/core/rules/urge/session';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
@@ -19,6 +20,7 @@ const CHOICES = ['rode_out', 'partly', 'acted'] as const;
 /** The three answers look alike on purpose: none is the right one to give. */
 export function OutcomeChoice({ session, send, onBack }: EndingProps): ReactElement {
   const { urgeType, intensityBefore, intensityAfter } = session;
+  const [chosen, setChosen] = useState<ChosenOutcome | null>(null);
   const cramped = useIsCramped();
   const endSec = Math.max(1, session.elapsedMs / SECOND_MS);
   return (
@@ -46,8 +48,8 @@ export function OutcomeChoice({ session, send, onBack }: EndingProps): ReactElem
             <TouchableCard
               key={outcome}
               label={`${label}. ${hint}`}
-              className="flex-row items-center py-3"
-              onPress={() => send({ type: 'choose-outcome', outcome })}
+              className={`flex-row items-center py-3 ${outcome === chosen ? 'bg-picked' : ''}`}
+              onPress={() => { setChosen(outcome); send({ type: 'choose-outcome', outcome }); }}
             >
               <View className="flex-1">
                 <Text variant="lead">{label}</Text>

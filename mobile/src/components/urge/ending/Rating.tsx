@@ -24,10 +24,19 @@ export function Rating({ session, send, onBack }: EndingProps): ReactElement {
       title="And now?"
       onBack={onBack}
       footer={
-<View className="flex-row items-center gap-6">
-<TextButton label="Skip rating" className="shrink" onPress={() => send({ type: 'rate', intensity: null })} />
-<Button label="Next" className="grow" disabled={intensity === null} onPress={() => send({ type: 'rate', intensity })} />
-</View>
+        <View className="flex-row items-center gap-6">
+          <TextButton
+            label="Skip rating"
+            className="shrink"
+            onPress={() => send({ type: 'rate', intensity: null })}
+          />
+          <Button
+            label="Next"
+            className="grow"
+            disabled={intensity === null}
+            onPress={() => send({ type: 'rate', intensity })}
+          />
+        </View>
       }
     >
       {/* The timer ending must never read as the meal being over, or as a reason to skip it. */}

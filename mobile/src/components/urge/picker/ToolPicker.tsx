@@ -1,21 +1,20 @@
 import { TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
-import { toolReason, URGE_HINTS } from '@companion/core/content/urge/reasons';
+import { URGE_HINTS } from '@companion/core/content/urge/reasons';
 import { LIMITS } from '@companion/core/model/limits';
 import { URGE_TYPES } from '@companion/core/model/records';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { Slider } from '@/components/ui/Slider';
 import { Heading, Text } from '@/components/ui/Text';
 import type { UrgePicker } from '@/hooks/urge/useUrgePicker';
 import { plural } from '@/utils/plural';
 
 import { Segments } from '../Segments';
-import { NotForEmergencies } from './NotForEmergencies';
+import { ToolOptions } from './ToolOptions';
 
 const TYPES = URGE_TYPES.map((value) => ({ value, label: URGE_LABELS[value] }));
 const HUNGER_ANSWERS = [
@@ -26,6 +25,8 @@ const HUNGER_ANSWERS = [
 
 export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
   const { urgeType, intensity, hunger, toolId, minutes, answer } = picker;
+  // The questions and Start are drawn first, and the rest a moment later.
+  const settled = useDeferredValue(true, false);
   return (
     <StackScreen
       title="Right now"
@@ -36,7 +37,7 @@ export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
               ? 'You’ve had today’s free session. There is still help on the next page.'
               : `${TOOL_NAMES[toolId]}, ${plural(minutes, 'minute')}`}
           </Text>
-          <Button label="Start" onPress={picker.start} />
+          <Button label="Start" busy={picker.starting} onPress={picker.start} />
         </>
       }
     >
@@ -77,39 +78,7 @@ export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
         )}
       </Card>
 
-      {urgeType === 'other' && <NotForEmergencies />}
-
-      <Heading>What may help</Heading>
-      <View role="radiogroup" aria-label="Tool" className="gap-2">
-        {picker.tools.map((tool) => (
-          <OptionCard
-            key={tool.toolId}
-            role="radio"
-            label={TOOL_NAMES[tool.toolId]}
-            detail={toolReason(tool, picker)}
-            selected={tool.toolId === toolId}
-            onPress={() => answer({ toolId: tool.toolId })}
-          />
-        ))}
-      </View>
-
-      <Card className="gap-0">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Heading>For how long?</Heading>
-          <Text aria-hidden variant="lead">
-            {plural(minutes, 'minute')}
-          </Text>
-        </View>
-        <Slider
-          label="Minutes"
-          value={minutes}
-          min={LIMITS.sessionMinutesMin}
-          max={LIMITS.sessionMinutesMax}
-          onChange={(chosen) => answer({ minutes: chosen })}
-        />
-      </Card>
-
-      {urgeType !== 'other' && <NotForEmergencies />}
+      {settled && <ToolOptions picker={picker} />}
     </StackScreen>
   );
 }

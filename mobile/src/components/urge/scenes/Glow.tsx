@@ -8,7 +8,13 @@ import { Disc } from './Disc';
 import { Swell } from './Swell';
 
 /** Across, down and radius. Without them a pale disc could pass for a plate. */
-const CRATERS = [[-22,-18,11],[-4,-33,4],[24,14,7],[-27,12,4],[9,31,4.5]] as const;
+const CRATERS = [
+  [-22, -18, 11],
+  [-4, -33, 4],
+  [24, 14, 7],
+  [-27, 12, 4],
+  [9, 31, 4.5],
+] as const;
 
 type GlowProps = { fullness: SharedValue<number>; x: number; y: number; size: number };
 

@@ -17,7 +17,10 @@ import { LoopTile } from './LoopTile';
 const FIRST_SIZE = 3;
 const SMALLEST_TILE = 44;
 
-function deal(round: number, largest: number): { round: number; dealt: LoopBoard; turns: number[] } {
+function deal(
+  round: number,
+  largest: number,
+): { round: number; dealt: LoopBoard; turns: number[] } {
   const dealt = createLoopBoard(Math.min(largest, FIRST_SIZE + round), Math.random);
   return { round, dealt, turns: dealt.tiles.map(() => 0) };
 }
@@ -75,7 +78,11 @@ export function LoopPuzzle(): ReactElement {
           className="text-center"
         />
         {solved && (
-          <Button kind="second" label="Another one" onPress={() => setGame(deal(round + 1, largest))} />
+          <Button
+            kind="second"
+            label="Another one"
+            onPress={() => setGame(deal(round + 1, largest))}
+          />
         )}
       </View>
     </>
