@@ -49,7 +49,10 @@ export function OutcomeChoice({ session, send, onBack }: EndingProps): ReactElem
               key={outcome}
               label={`${label}. ${hint}`}
               className={`flex-row items-center py-3 ${outcome === chosen ? 'bg-picked' : ''}`}
-              onPress={() => { setChosen(outcome); send({ type: 'choose-outcome', outcome }); }}
+              onPress={() => {
+                setChosen(outcome);
+                send({ type: 'choose-outcome', outcome });
+              }}
             >
               <View className="flex-1">
                 <Text variant="lead">{label}</Text>

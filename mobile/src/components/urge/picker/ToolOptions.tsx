@@ -16,7 +16,8 @@ import { NotForEmergencies } from './NotForEmergencies';
 /** "Other" may be an urge to self-harm, so there the way to help comes before the tools. */
 export function ToolOptions({ picker }: { picker: UrgePicker }): ReactElement {
   const { urgeType, toolId, minutes, answer } = picker;
-  return (<>
+  return (
+    <>
       {urgeType === 'other' && <NotForEmergencies />}
 
       <Heading>What may help</Heading>
@@ -50,5 +51,6 @@ export function ToolOptions({ picker }: { picker: UrgePicker }): ReactElement {
       </Card>
 
       {urgeType !== 'other' && <NotForEmergencies />}
-</>);
+    </>
+  );
 }

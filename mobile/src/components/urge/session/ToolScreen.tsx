@@ -1,6 +1,6 @@
 import { TOOL_NAMES } from '@companion/core/content/urge/labels';
 import type { ToolId } from '@companion/core/model/records';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +15,7 @@ import { Meal } from '../tools/Meal';
 import { Surfing } from '../tools/Surfing';
 import type { ToolProps } from '../tools/toolProps';
 
-const TOOLS: Record<ToolId, (props: ToolProps) => ReactElement> = {
+const TOOLS: Record<ToolId, ComponentType<ToolProps>> = {
   'urge-surfing': Surfing,
   'paced-breathing': Breathing,
   'delay-distract': Distraction,

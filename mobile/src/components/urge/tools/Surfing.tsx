@@ -12,24 +12,13 @@ import { Sea } from '../scenes/Sea';
 import { Guidance } from './Guidance';
 import type { ToolProps } from './toolProps';
 
-export function Surfing({ session, send }: ToolProps): ReactElement {
-  const [checkingIn, setCheckingIn] = useState(false);
-  const close = () => setCheckingIn(false);
-  const marks = [{ atSec: 0, intensity: session.intensityBefore }, ...session.checkIns];
+function CheckIn({ send }: Pick<ToolProps, 'send'>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
   return (
     <>
-      <Sea session={session} />
-      <Guidance session={session}>
-        {!session.practice && (
-          <View className="flex-row items-center gap-3">
-            <View className="flex-1">
-              <OwnWave marks={marks} lengthSec={session.lengthMs / SECOND_MS} height={52} />
-            </View>
-            <Chip label="Check in" icon="water-outline" onPress={() => setCheckingIn(true)} />
-          </View>
-        )}
-      </Guidance>
-      {checkingIn && (
+      <Chip label="Check in" icon="water-outline" onPress={() => setOpen(true)} />
+      {open && (
         <Dialog title="How strong is it now?" onClose={close}>
           <IntensityChoice
             value={null}
@@ -41,6 +30,25 @@ export function Surfing({ session, send }: ToolProps): ReactElement {
           <TextButton label="Not now" onPress={close} />
         </Dialog>
       )}
+    </>
+  );
+}
+
+export function Surfing({ session, send }: ToolProps): ReactElement {
+  const marks = [{ atSec: 0, intensity: session.intensityBefore }, ...session.checkIns];
+  return (
+    <>
+      <Sea session={session} />
+      <Guidance session={session}>
+        {!session.practice && (
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <OwnWave marks={marks} lengthSec={session.lengthMs / SECOND_MS} height={52} />
+            </View>
+            <CheckIn send={send} />
+          </View>
+        )}
+      </Guidance>
     </>
   );
 }
