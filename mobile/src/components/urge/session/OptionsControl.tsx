@@ -9,7 +9,10 @@ import type { ToolProps } from '../tools/toolProps';
 import { Control } from './Control';
 import { ToolChange } from './ToolChange';
 
-export function OptionsControl({ onDiscreet, ...tool }: ToolProps & { onDiscreet: () => void }): ReactElement {
+export function OptionsControl({
+  onDiscreet,
+  ...tool
+}: ToolProps & { onDiscreet: () => void }): ReactElement {
   const { session, send } = tool;
   // Two pages of one dialog: iOS cannot present a modal while another is being dismissed.
   const [page, setPage] = useState<'options' | 'tools' | null>(null);
@@ -23,10 +26,23 @@ export function OptionsControl({ onDiscreet, ...tool }: ToolProps & { onDiscreet
             <ToolChange {...tool} onChanged={close} />
           ) : (
             <>
-              <ListRow label="Change tool" icon="swap-horizontal" onPress={() => setPage('tools')} />
-              <ListRow label="Discreet mode" detail="Dim, with no words" icon="moon-outline" onPress={onDiscreet} />
               <ListRow
-                label={session.urgeType === 'restrict' ? outcomeLabel('restrict', 'acted') : 'I acted on it'}
+                label="Change tool"
+                icon="swap-horizontal"
+                onPress={() => setPage('tools')}
+              />
+              <ListRow
+                label="Discreet mode"
+                detail="Dim, with no words"
+                icon="moon-outline"
+                onPress={onDiscreet}
+              />
+              <ListRow
+                label={
+                  session.urgeType === 'restrict'
+                    ? outcomeLabel('restrict', 'acted')
+                    : 'I acted on it'
+                }
                 detail="No blame, just what helps next"
                 icon="leaf-outline"
                 onPress={() => send({ type: 'choose-outcome', outcome: 'acted' })}
