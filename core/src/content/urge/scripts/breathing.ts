@@ -36,11 +36,11 @@ export const SETTLE: Record<UrgeType, readonly string[]> = {
 };
 
 const FIND_THE_PACE = [
-  'Breathe in as the shape opens, and out as it closes. Ordinary breaths, just a little slower.',
-  'Follow the shape, in and out, with no holding in between. Change the pace if it doesn’t suit you.',
-  'Let the air in as the shape grows. Let it go, a little longer, as the shape shrinks.',
-  'Join the shape whenever you’re ready. Small, easy breaths are all it takes.',
-  'In as it widens, out as it narrows. Your eyes can close: each turn has its own pulse in your hand.',
+  'Breathe in as the flower opens, and out as it closes. Ordinary breaths, just a little slower.',
+  'Follow the flower, in and out, with no holding in between. Change the pace if it doesn’t suit you.',
+  'Let the air in as the petals open. Let it go, a little longer, as they fold.',
+  'Join the flower whenever you’re ready. Small, easy breaths are all it takes.',
+  'In as it opens, out as it closes. Your eyes can close: each turn has its own pulse in your hand.',
 ];
 
 const CAUTION = [
@@ -57,7 +57,7 @@ const FOLLOW = [
   'You don’t need a deep breath. A comfortable one is the right size.',
   'Try a word for each half. “Here” as you breathe in, “now” as you breathe out.',
   'Let your tongue rest and your teeth part a little.',
-  'Thoughts will keep coming. Let them talk in the background while you follow the shape.',
+  'Thoughts will keep coming. Let them talk in the background while you follow the flower.',
   'Feel your feet on the floor each time you breathe out.',
   'You don’t have to feel calm for this to count. You only have to be here.',
   'Listen to the sound of your breath, like small waves on a beach.',
@@ -71,17 +71,17 @@ const FOLLOW = [
   'Imagine the breath out travelling down your arms and leaving by your fingertips.',
   'As you breathe in: “This is hard.” As you breathe out: “I can be kind to myself.”',
   'Is anything a little looser than when you began? It’s fine if not.',
-  'No words for a while. Just the shape, opening and closing.',
+  'No words for a while. Just the flower, opening and closing.',
 ];
 
 const FOLLOW_FOR: Record<UrgeType, readonly string[]> = {
   binge: [
     'The urge is in a hurry and your breath isn’t. Go with the slower one.',
-    'When a thought about bingeing comes, let it stay for one breath, then return to the shape.',
+    'When a thought about bingeing comes, let it stay for one breath, then return to the flower.',
     'One breath without acting on it. And now another. That’s all this is.',
   ],
   purge: [
-    'Keep your attention up high and outside: the shape, the air on your face.',
+    'Keep your attention up high and outside: the flower, the air on your face.',
     'Each breath out is one more in which you’ve stayed. You needn’t think further than that.',
     'When “I have to” comes, answer with one slow breath out, and stay in your seat.',
   ],
@@ -92,14 +92,14 @@ const FOLLOW_FOR: Record<UrgeType, readonly string[]> = {
   ],
   other: [
     'When the urge asks again, answer with one slow breath out.',
-    'Let the shape do the moving. You can stay still.',
+    'Let the flower do the moving. You can stay still.',
     'One breath without acting on it. And now another. That’s all this is.',
   ],
 };
 
 const EASE_OFF = [
   'A few more breaths. There’s nothing to get right in them.',
-  'Nearly there. Notice how you are now, without marking yourself.',
+  'Nearly there. Notice how you are now, without judging it.',
   'The last few breaths. You can find this rhythm again anywhere, with no phone.',
   'Almost done. Let the sounds of the room come back in.',
   'Just a few more. Thank yourself for stopping, even if it feels odd.',
@@ -114,7 +114,7 @@ export function breathingScript(situation: Situation): Script {
       { title: 'Keep it gentle', lines: CAUTION },
     ],
     middle: {
-      title: 'Follow the shape',
+      title: 'Follow the flower',
       lines: FOLLOW,
       forThisUrge: [...FOLLOW_FOR[urgeType], ...STEADYING[urgeType]],
     },

@@ -15,7 +15,7 @@ const BEGIN: Record<UrgeType, readonly string[]> = {
   purge: [
     'First, go somewhere away from the usual place. Be near someone if you can, even without talking.',
     'There is nothing to undo. Settle in another room, with company if there is any.',
-    'The urge to purge wants you alone. Go where people are, or send someone a hello.',
+    'An urge to purge is often louder when you’re alone. Go where people are, or send someone a hello.',
     'Choose a seat well away from where it usually happens, and make it your place for now.',
     'You came here, and that was hard. Find a safer spot, and let something else have your attention.',
   ],
@@ -87,7 +87,7 @@ const WIND_UP = [
   'The time is almost up. You spent it on something you chose.',
   'Almost done. If one idea helped, mark it as a favourite for next time.',
   'Last few moments. Loud or quiet, the urge didn’t get all of you.',
-  'Nearly there. Notice how you are now, without marking yourself.',
+  'Nearly there. Notice how you are now, without judging it.',
 ];
 
 export function distractionScript(situation: Situation): Script {

@@ -74,7 +74,7 @@ const RETURN = [
   'Almost done. Pick one thing you noticed, to come back to later.',
   'The time is nearly up. Feel your feet again, and the floor under them.',
   'Last few moments. You can do this anywhere, and nobody can tell.',
-  'Nearly there. Notice how you are now, without marking yourself.',
+  'Nearly there. Notice how you are now, without judging it.',
 ];
 
 export function groundingScript(situation: Situation): Script {

@@ -96,7 +96,7 @@ const AT_THE_TABLE: Record<UrgeType, readonly string[]> = {
     'You need food today whatever you did, or ate, yesterday.',
     'If the voice gets louder, it may be because you’re going against it. You’re doing nothing wrong.',
     'You would want someone you love to eat. That goes for you too.',
-    'The disorder may offer a deal: later, or less. You don’t have to bargain with it.',
+    'The urge may offer a deal: later, or less. You don’t have to bargain with it.',
     'Think of one thing you’d like to have energy for. Eating is on the way to it.',
   ],
   other: [

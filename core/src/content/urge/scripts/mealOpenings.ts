@@ -61,7 +61,7 @@ export const MEAL_OPENINGS: Record<MealStage, ByUrge> = {
       'This is ordinary food doing an ordinary job. Keep going, at your own pace.',
     ],
     restrict: [
-      'You’ve started, and that was the hard part. Now just the next bite.',
+      'You’ve started, which is often the hardest part. Now just the next bite.',
       'That took courage. Keep going, at a steady pace, with the fear beside you.',
       'You went against the urge. It may complain. Carry on eating while it does.',
     ],
@@ -83,7 +83,7 @@ export const MEAL_OPENINGS: Record<MealStage, ByUrge> = {
       'The urge may rise now. You expected it, and you don’t have to go with it. Stay here.',
     ],
     restrict: [
-      'You ate. Guilt may come now. It’s a sign that you broke a rule of the disorder’s, and nothing more.',
+      'You ate. Guilt may come now. It only means you broke an old rule, not that you did wrong.',
       'That was hard, and you did it. Feeling worse for a while doesn’t mean it was a mistake.',
       'You went against the urge. Rest now. There’s nothing to make up for.',
     ],

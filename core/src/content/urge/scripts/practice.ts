@@ -10,7 +10,7 @@ const STEPS: Record<ToolId, readonly string[]> = {
     'That is urge surfing: notice it, describe it, watch it change. It’s never for hunger, which needs food.',
   ],
   'paced-breathing': [
-    'Sit comfortably. Breathe in as the shape opens, and out as it closes, with no holding.',
+    'Sit comfortably. Breathe in as the flower opens, and out as it closes, with no holding.',
     'Keep it gentle. If you feel dizzy, tingly or panicky, stop and breathe as usual.',
     'Let the out-breath be soft and long, as if you were misting a window.',
     'Try a slower or quicker pace. The one that feels easy is kept for next time.',

@@ -21,7 +21,7 @@ export const STEADYING: Record<UrgeType, readonly string[]> = {
     'Guilt can be very loud when you have done nothing wrong.',
     'This is hard because you’re doing something different, not because you’re doing it badly.',
     'Your next meal or snack stays where it was. Keeping it helps to loosen the cycle.',
-    'You don’t have to feel comfortable to stay where you are. Uncomfortable and staying counts.',
+    'You don’t have to feel comfortable to stay where you are. Staying counts, however it feels.',
   ],
   restrict: [
     'You don’t have to feel hungry, or ready, to eat. You can be frightened and still do it.',
@@ -30,7 +30,7 @@ export const STEADYING: Record<UrgeType, readonly string[]> = {
     'If the voice gets louder, it may be because you’re going against it. You’re doing nothing wrong.',
     'You would want someone you love to eat. That goes for you too.',
     'There’s no need to feel you deserve it first. People need food, and you’re a person.',
-    'The disorder may offer a deal: later, or less. You don’t have to bargain with it.',
+    'The urge may offer a deal: later, or less. You don’t have to bargain with it.',
     'Think of one thing you’d like to have energy for. Eating is on the way to it.',
   ],
   other: [

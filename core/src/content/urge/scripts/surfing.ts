@@ -45,7 +45,7 @@ const NOTICE = [
 ];
 
 const DESCRIBE = [
-  'Find a word or two for it. Tight, buzzing, heavy, hot? There’s no wrong answer.',
+  'Find a word or two for it. Tense, buzzing, dull, hot? There’s no wrong answer.',
   'If {it} had a shape and a colour, what would they be? Are its edges sharp or soft?',
   'If {it} were weather, what kind would it be? A gale, a fog, the air before a storm?',
   'Does it push or pull? Is it steady, or does it come in pulses?',
@@ -61,12 +61,12 @@ const WATCH = [
   'Try putting “I’m having the thought that…” in front of whatever your mind is saying.',
   'See if there’s a part of you that {it} hasn’t reached. A foot, an elbow. Rest there a moment.',
   'You don’t have to get through the whole day. Only this breath, and then the next.',
-  'Look for small changes. Has {it} moved, spread or thinned out at the edges?',
+  'Look for small changes. Has {it} moved, spread or softened at the edges?',
   'There’s no need to make {it} go away. It can be here while you choose what you do.',
   'If watching gets too much, look around and name three things you see. Come back when you like.',
   'Is there a feeling underneath? Lonely, angry, worn out? See if naming it helps. It’s fine if not.',
   'Imagine making a bit more room around {it}, so that it isn’t pressed so tightly against you.',
-  'Thoughts may come with very good reasons. Let each one drift by, like something on the water.',
+  'The thoughts may sound convincing. Let each one drift by, like something on the water.',
   'Unclench your jaw. Open your hands. Notice whether {it} changes when you do.',
   'Were there a few seconds just now when you forgot about it? Even strong waves have gaps.',
   'What would you say to a friend who felt this? Try saying it to yourself, in the same voice.',
@@ -92,6 +92,14 @@ const WATCH_FOR: Record<UrgeType, readonly string[]> = {
     'Take the next bite, and watch what the fear does. It may rise. You can keep eating while it does.',
     'If you’ve paused, that’s all right. Pick up where you left off, with the fear beside you.',
     'What did the fear say would happen? Notice what is really happening, and have another bite.',
+    'The rule may sound certain. Let it have its say, and take the next bite.',
+    'You don’t have to feel hungry, or ready. You can be frightened and keep eating.',
+    'If the fear gets louder, it may be because you’re going against it. Carry on with your food.',
+    'It may offer a deal: stop here, finish later. Notice the offer, and have another bite.',
+    'You need this food whatever you did, or ate, yesterday. Keep going.',
+    'Watch the moment just before a bite, and the moment just after. Is the fear the same in both?',
+    'You would want someone you love to finish their meal. Go on with yours.',
+    'One more bite, with the wave right where it is.',
   ],
   other: [
     'Notice the “just once, just quickly”. Watch it ask, and let your hands stay where they are.',
@@ -121,7 +129,8 @@ export function surfingScript(situation: Situation): Script {
     middle: {
       title: urgeType === 'restrict' ? 'Keep eating, and watch' : 'Watch it change',
       lines: worded(WATCH),
-      forThisUrge: [...WATCH_FOR[urgeType], ...STEADYING[urgeType]],
+      // With a restrict urge every such line returns to the food, so watching never replaces eating.
+      forThisUrge: [...WATCH_FOR[urgeType], ...(urgeType === 'restrict' ? [] : STEADYING[urgeType])],
     },
     close: [
       { title: 'Coming ashore', lines: worded(ASHORE) },
