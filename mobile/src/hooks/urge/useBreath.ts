@@ -4,7 +4,7 @@ import {
   type BreathPhase,
 } from '@companion/core/rules/urge/breath';
 import type { RunningSession } from '@companion/core/rules/urge/session';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -34,6 +34,8 @@ export function useBreath(session: RunningSession, withHaptics: boolean): Breath
   const moving = useIsOnScreen() && !session.paused;
   const fullness = useSharedValue(0);
   const [phase, setPhase] = useState<Breath['phase']>('rest');
+  // Outlives the effect, so that changing the pace or the length does not repeat a cue.
+  const cued = useRef(phase);
 
   // Neither changes as time passes, so the rhythm is set going once and not with each render.
   const zeroAt = session.seenAt - session.elapsedMs + session.scriptFromMs;
@@ -42,7 +44,6 @@ export function useBreath(session: RunningSession, withHaptics: boolean): Breath
   useEffect(() => {
     if (!moving) return;
     let timer: ReturnType<typeof setTimeout>;
-    let cued: Breath['phase'] | undefined;
     const follow = () => {
       const { name, leftMs } = breathPhase(Math.max(0, Date.now() - zeroAt), lengthMs, breathSec);
       if (leftMs === 0) return;
@@ -55,10 +56,10 @@ export function useBreath(session: RunningSession, withHaptics: boolean): Breath
         }),
       );
       setPhase(name);
-      if (withHaptics && name !== 'rest' && name !== cued && leftMs >= SHORTEST_GLIDE_MS) {
+      if (withHaptics && name !== 'rest' && name !== cued.current && leftMs >= SHORTEST_GLIDE_MS) {
         signalBreath(name);
       }
-      cued = name;
+      cued.current = name;
       timer = setTimeout(follow, leftMs);
     };
     follow();

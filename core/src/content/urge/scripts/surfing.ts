@@ -130,7 +130,10 @@ export function surfingScript(situation: Situation): Script {
       title: urgeType === 'restrict' ? 'Keep eating, and watch' : 'Watch it change',
       lines: worded(WATCH),
       // With a restrict urge every such line returns to the food, so watching never replaces eating.
-      forThisUrge: [...WATCH_FOR[urgeType], ...(urgeType === 'restrict' ? [] : STEADYING[urgeType])],
+      forThisUrge: [
+        ...WATCH_FOR[urgeType],
+        ...(urgeType === 'restrict' ? [] : STEADYING[urgeType]),
+      ],
     },
     close: [
       { title: 'Coming ashore', lines: worded(ASHORE) },
