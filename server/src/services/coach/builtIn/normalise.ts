@@ -1,3 +1,4 @@
+import { LIMITS } from '@companion/core/model/limits';
 import type { Cues } from '../conversations/script';
 import { plainWord } from './spelling';
 
@@ -5,6 +6,8 @@ import { plainWord } from './spelling';
 export function normalise(text: string): string {
   const words = text
     .normalize('NFKD')
+    // A few characters expand many times over.
+    .slice(0, 2 * LIMITS.coachMessage)
     .toLowerCase()
     .replace(/\b(i|we)['’‘`ʼ]ll\b/g, '$1 will')
     .replace(/\bi['’‘`ʼ]d\b/g, 'i would')

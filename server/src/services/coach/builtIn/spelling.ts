@@ -9,7 +9,7 @@ const KEY_WORDS = `binge binged bingeing purge purged purging vomit vomited vomi
 
 /** Real words that lie one slip away from a key word. */
 const REAL_WORDS = new Set(
-  `bing bingo hinge pure purse pursed pursing purring surge urged eight wight weighs weighted
+  `weigh bing bingo hinge pure purse pursed pursing purring surge urged eight wight weighs weighted
   scare scarred sacred scored seared scares scarf sacked stave stare staring starting starved
   slipped slipping skilled shipped shipping eaton eatin earing dating dinger diner sinner launch lurch
   lynch lunge hungary lovely lonly guilt carving carvings raving caving crating tanks thank thinks

@@ -33,6 +33,8 @@ test.each([
   ['my nan passed last week and i cant stop eating', 'grief'],
   ['he wouldnt stop when i said no', 'abuse'],
   ['been living off diet coke since monday', 'days-without-food'],
+  ['i want to weigh myself', 'weighing'],
+  ['I did it', 'did-it'],
   ['that cake was scary', 'fear-of-eating'],
 ])('%s is %s', (text, id) => {
   expect(situation(text)).toBe(id);
@@ -58,12 +60,20 @@ test('a denied feeling is not heard as that feeling', () => {
   expect(situation("I don't feel hopeless")).toBeUndefined();
 });
 
-test.each(['purse', 'lovely', 'tried', 'sacred', 'starting', 'slipped', 'eight', 'fried', 'three'])(
-  'the real word "%s" is not corrected',
-  (word) => {
-    expect(normalise(word)).toBe(word);
-  },
-);
+test.each([
+  'weigh',
+  'purse',
+  'lovely',
+  'tried',
+  'sacred',
+  'starting',
+  'slipped',
+  'eight',
+  'fried',
+  'three',
+])('the real word "%s" is not corrected', (word) => {
+  expect(normalise(word)).toBe(word);
+});
 
 test.each([
   ['Yeah', 'yes'],

@@ -12,10 +12,14 @@ const BY_LINE = new Map(
   ),
 );
 
+const SHORT_MESSAGE_WORDS = 18;
+
 function byPhrase(text: string): Situation | undefined {
   const behaviours = behavioursIn(text);
+  const short = text.split(' ').length <= SHORT_MESSAGE_WORDS;
   return BY_RANK.find(
-    ({ cues, unless, behaviours: wanted }) =>
+    ({ cues, unless, light, behaviours: wanted }) =>
+      (short || !light) &&
       (wanted?.some((behaviour) => behaviours.has(behaviour)) || mentions(text, cues)) &&
       !mentions(text, unless),
   );

@@ -219,7 +219,7 @@ export const BODY: readonly Situation[] = [
     id: 'comparing',
     rank: RANK.circumstance + 4,
     cues: [
-      'comparing|compare myself|instagram|insta|tiktok|social media|scrolling|influencers?|thinspo|(?:thinner|skinnier|smaller|prettier) than (?:me|i)|(?:everyone|she|they|friends?) (?:else )?(?:is|are) (?:all |so )*(?:thin|skinny|thinner|skinnier|on a diet|dieting)',
+      'comparing|compare myself|instagram|insta|tiktok|influencers?|thinspo|(?:thinner|skinnier|smaller|prettier) than (?:me|i)|(?:everyone|she|they|friends?) (?:else )?(?:is|are) (?:all |so )*(?:thin|skinny|thinner|skinnier|on a diet|dieting)',
     ],
     why: 'Comparison is rigged. We pick the people who make us feel worst, look at their best moment, and set it against our harshest view of ourselves.',
     lessonId: 'L33',

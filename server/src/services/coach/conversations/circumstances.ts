@@ -113,6 +113,18 @@ export const CIRCUMSTANCES: readonly Situation[] = [
     ],
   },
   {
+    id: 'did-it',
+    rank: RANK.circumstance,
+    aside: true,
+    cues: ['^(?:\\w+ )?(?:, )?i (?:just )?did it(?: anyway)?$'],
+    open: [
+      {
+        say: "Thank you for coming back to tell me. I don't want to assume which way it went, and any answer is welcome here. What happened?",
+        chips: ['I rode out the urge', 'I managed to eat', 'I binged', 'I purged'],
+      },
+    ],
+  },
+  {
     id: 'wants-reassurance',
     rank: RANK.vague + 7,
     aside: true,
@@ -168,6 +180,7 @@ export const CIRCUMSTANCES: readonly Situation[] = [
         say: "Reaching for a person is a good move, and it isn't easy. You can keep it simple: \"I'm having a hard time, can you keep me company?\" If they don't answer straight away, that isn't a no.",
       },
     ],
+    light: true,
   },
   {
     id: 'wants-the-tool',

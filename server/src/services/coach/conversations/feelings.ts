@@ -243,6 +243,7 @@ export const FEELINGS: readonly Situation[] = [
         action: urgeTool('other'),
       },
     ],
+    light: true,
   },
   {
     id: 'needs-to-talk',

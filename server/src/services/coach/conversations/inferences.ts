@@ -63,7 +63,7 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
     'comparing',
     PEOPLE_WORDS,
     [
-      'tiny|thinner|skinnier|smaller|slimmer|shrinking|jealous|envy|perfect|lost weight|eats? (?:less|nothing)',
+      'tiny|thinner|skinnier|smaller|slimmer|shrinking|jealous|envy|lost weight|eats? (?:less|nothing)',
     ],
   ],
   ['body-image', BODY_WORDS, DISLIKE],
@@ -71,7 +71,7 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
     'eating-out',
     EATING,
     [
-      'invited|date|guests|with (?:my )?(?:friends|family|colleagues|in laws|coworkers)|canteen|cafeteria|cafe|in public',
+      'party|wedding|christmas|birthday|invited|date|guests|with (?:my )?(?:friends|family|colleagues|in laws|coworkers)|canteen|cafeteria|cafe|in public',
     ],
   ],
   ['eating-out', EATING, ['cancel\\w*|avoid\\w*|plans']],

@@ -24,7 +24,7 @@ export const PROGRESS: readonly Situation[] = [
     cues: [
       'rode out (?:an|the|my) urge|i (?:finally )?(?:asked for help|told (?:my|someone) \\w*$|opened up|booked)|took a rest day',
       'made it through|without (?:running|going) to the (?:bathroom|toilet)',
-      'i did it|rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
+      'rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
       '(?:managed|able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
     // Nothing that may be pride in eating less is ever cheered.
@@ -83,6 +83,7 @@ export const PROGRESS: readonly Situation[] = [
         },
       },
     ],
+    light: true,
   },
   {
     id: 'mixed-win',

@@ -68,6 +68,8 @@ export interface Situation {
   why?: string;
   /** The lesson offered with `why`. */
   lessonId?: string;
+  /** Light in tone, so raised only by a short message: a long one may hold bad news too. */
+  light?: true;
   /** Good news, which general comfort would not suit. */
   glad?: true;
   /** A remark within a conversation. It leaves the topic as it was. */

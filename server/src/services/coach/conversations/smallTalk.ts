@@ -147,6 +147,7 @@ export const SMALL_TALK: readonly Situation[] = [
         ],
       },
     ],
+    light: true,
   },
   {
     id: 'will-eat',
@@ -166,6 +167,7 @@ export const SMALL_TALK: readonly Situation[] = [
         action: urgeTool('restrict'),
       },
     ],
+    light: true,
   },
   {
     id: 'feeling-better',
@@ -182,6 +184,7 @@ export const SMALL_TALK: readonly Situation[] = [
         ],
       },
     ],
+    light: true,
   },
   {
     id: 'thanks',
@@ -196,6 +199,7 @@ export const SMALL_TALK: readonly Situation[] = [
         ],
       },
     ],
+    light: true,
   },
   {
     id: 'goodbye',
@@ -216,6 +220,7 @@ export const SMALL_TALK: readonly Situation[] = [
         ],
       },
     ],
+    light: true,
   },
   {
     id: 'sorry',
@@ -228,6 +233,7 @@ export const SMALL_TALK: readonly Situation[] = [
         chips: COMMON_CHIPS,
       },
     ],
+    light: true,
   },
   {
     id: 'hello',
@@ -250,5 +256,6 @@ export const SMALL_TALK: readonly Situation[] = [
         chips: COMMON_CHIPS,
       },
     ],
+    light: true,
   },
 ];
