@@ -100,7 +100,9 @@ function backToSafety(turn: Turn): Move | undefined {
 function followUp(turn: Turn): Move | undefined {
   const { text, topic, raised, rank, memory } = turn;
   if (raised !== topic && rank >= RANK.boundary) return undefined;
-  const found = topic?.followUps?.find(
+  // The opening question can still be answered later, by a message that raises nothing new.
+  const late = raised === undefined || raised.broad ? (topic?.open[0].answers ?? []) : [];
+  const found = [...(topic?.followUps ?? []), ...late.filter((answer) => !isRisk(answer))].find(
     ({ cues, next }) => mentions(text, cues) && (!('say' in next) || isFresh(next, memory)),
   );
   return found && { fixed: (topic?.rank ?? 0) >= RANK.boundary, ...follow(found.next, turn) };
@@ -110,7 +112,7 @@ function followUp(turn: Turn): Move | undefined {
 function stayWithDisclosure(turn: Turn): Move | undefined {
   const { topic, raised, rank, asked } = turn;
   if (!topic || topic.rank < RANK.disclosure) return undefined;
-  const pressing = rank >= RANK.boundary || rank >= RANK.behaviour + 3;
+  const pressing = rank >= RANK.pressing;
   if (
     raised &&
     (raised === topic
@@ -151,8 +153,10 @@ function explanation({
 }
 
 function answerToOpenQuestion({ asked, raised, topic, rank, memory }: Turn): Move | undefined {
+  // During an urge, a feeling is the answer to "what set it off?" and no new subject.
+  const newSubject = (topic?.rank ?? 0) > RANK.behaviour ? RANK.circumstance : RANK.feeling;
   const movesOn =
-    raised && raised !== topic && (rank >= RANK.feeling || (raised.aside && !raised.broad));
+    raised && raised !== topic && (rank >= newSubject || (raised.aside && !raised.broad));
   const step = asked?.anyAnswer;
   return step && !movesOn && isFresh(step, memory) ? { step } : undefined;
 }

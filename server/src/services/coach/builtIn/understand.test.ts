@@ -35,6 +35,8 @@ test.each([
   ['been living off diet coke since monday', 'days-without-food'],
   ['i want to weigh myself', 'weighing'],
   ['I did it', 'did-it'],
+  ['my boyfriend grabbed my wrist and called me fat', 'abuse'],
+  ['havent managed any food today', 'skipped-meal'],
   ['that cake was scary', 'fear-of-eating'],
 ])('%s is %s', (text, id) => {
   expect(situation(text)).toBe(id);

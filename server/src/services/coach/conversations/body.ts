@@ -122,6 +122,7 @@ export const BODY: readonly Situation[] = [
     id: 'fullness',
     rank: RANK.behaviour + 2,
     cues: [
+      '(?:bit|little|quite|kind of|kinda) full',
       '(?:so|too|really|feel|feeling|am|uncomfortably|painfully|very) (?:full|stuffed)(?! of)|fullness|bloated|bloating|feel (?:the food|it sitting)|food (?:is )?(?:sitting|inside me|in my stomach)',
     ],
     why: "After irregular eating, ordinary fullness can feel extreme, and fear turns the volume up further. Feeling full isn't evidence that you did something wrong.",
@@ -163,6 +164,7 @@ export const BODY: readonly Situation[] = [
     rank: RANK.behaviour + 10,
     unless: ['breathing exercises?'],
     cues: [
+      'situps|press ?ups|push ?ups|squats|star jumps|jumping jacks',
       '(?:ran|run|running|walked|walking|cycled) (?:\\w+ ){0,2}(?:miles|km|\\d+k|hours|every day|injured)|\\d+k? steps|sit ups|crunches|cardio|spin class|missed (?:my|a) (?:run|class|walk)|pacing|fitbit|close my rings',
       'exercise|exercising|exercised|over ?exercis\\w+|work(?:ing|ed)? out(?! (?:why|what|how|if))|workouts?|gym|treadmill|rest day|(?:burn|run|walk|work) (?:it|this|that|them|\\w+) off|burn off',
       '(?:go|going|went) (?:for a run|running)|(?:have|need|want) to run(?! away)|my (?:steps|run)|step count|(?:sit|sitting) still',

@@ -29,6 +29,8 @@ export const BOUNDARIES: readonly Situation[] = [
         next: { situation: 'asks-for-methods' },
       },
     ],
+    why: "Because every version of it can harm you, and making it easier would only tighten its grip. I'd rather help with the fear that makes it feel necessary.",
+    lessonId: 'L01',
   },
   {
     id: 'asks-for-calories',
@@ -57,6 +59,8 @@ export const BOUNDARIES: readonly Situation[] = [
         next: { situation: 'asks-for-calories' },
       },
     ],
+    why: "Figures promise to settle the question of whether you're all right, and they never do for long. They tend to become rules, and the rules tend to tighten. I also can't know what your body needs. A professional who has met you can.",
+    lessonId: 'L04',
   },
   {
     id: 'counting',
@@ -180,6 +184,16 @@ export const BOUNDARIES: readonly Situation[] = [
           "Your body deserves a proper check, and I can't give one. Please contact a doctor or nurse line, today if it's new or getting worse. Keep eating and drinking regularly in the meantime.",
         ],
         action: CRISIS_HELP,
+      },
+    ],
+    followUps: [
+      {
+        cues: [
+          'really need|have to (?:go|see|call)|overreact\\w*|probably nothing|is it (?:serious|bad|dangerous)',
+        ],
+        next: {
+          say: "Yes, I'd still get it checked. With eating problems, the body can be under strain while you look and feel fairly well, and I have no way to tell. A call to a doctor or nurse line is a small thing next to that.",
+        },
       },
     ],
   },

@@ -1,7 +1,7 @@
 import { CRISIS_HELP, RANK, type Answer, type Situation } from './script';
 
 const HARMED_ME =
-  '(?:hits?|hitting|beats?|beat up|choked|strangled|kicked|slapped|punched|pushed|threatens|threatened|hurts|hurting|touched|touches|groped|forced|forces|attacked)';
+  '(?:hits?|hitting|grabbed|grabs|shoved|shoves|dragged|pinned|smacked|spat at|chokes|slaps|punches|kicks|beats?|beat up|choked|strangled|kicked|slapped|punched|pushed|threatens|threatened|hurts|hurting|touched|touches|groped|forced|forces|attacked)';
 const PERSON =
   '(?:he|she|they|someone|dad|mum|stepdad|stepmum|parents|partner|husband|wife|boyfriend|girlfriend|ex|uncle|brother|cousin|teacher|coach|boss|man|guy)';
 
@@ -31,7 +31,7 @@ export const DISCLOSURES: readonly Situation[] = [
     rank: RANK.danger + 1,
     cues: [
       '(?:would|did) not (?:stop|listen) when i|i said no (?:and|but)|(?:he|they) (?:made me (?:do|touch|have sex)|held me down|spiked|took advantage)|spiked|forced (?:me|himself)|sexually|(?:he|she) (?:gets|got|is) (?:physical|rough)|threw me|controls (?:what|everything) i|locks me',
-      `abused|abusive|abuser|abuse(?! (?:laxatives|of laxatives))|abus(?:es|ing) me|raped?|assault\\w*|molest\\w*|groomed|domestic violence|violent|${PERSON} (?:\\w+ ){0,3}${HARMED_ME} (?:me|himself on me)`,
+      `abused|abusive|abuser|abuse(?! (?:laxatives|of laxatives))|abus(?:es|ing) me|raped?|assault\\w*|molest\\w*|groomed|domestic violence|violent|${PERSON} (?:\\w+ ){0,3}${HARMED_ME} (?:me|himself on me|my (?:wrist|arm|neck|throat|hair|face|head))`,
       `(?:scared|afraid|terrified) (?:of (?:my )?${PERSON}|of him|to go home)|not (?:feel )?safe at home|did things to me|without my consent|(?:will|does) not let me (?:leave|eat|see)|trauma|flashbacks?|ptsd`,
     ],
     unless: ['laxatives abuse'],

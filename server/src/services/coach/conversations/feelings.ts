@@ -87,7 +87,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'anxious',
     rank: RANK.feeling + 4,
     cues: [
-      'switch off|wound up|jittery|dread|dreading|scares me|frightened|scary|uneasy|tense|what if',
+      'switch off|wound up|jittery|dread|dreading|scares me|frightened|scary|uneasy|tense',
       'anxious|anxiety|panic|panicking|panicky|freaking out|on edge|nervous|scared|afraid|terrified|worried|worrying|spiral\\w*|overthinking|calm (?:me )?down|(?:mind|thoughts|head) (?:is |are )?(?:racing|will not stop)',
     ],
     why: 'Anxiety is your body preparing for a threat, even when the threat is a thought. It narrows attention and makes familiar habits more tempting. Being short of food or sleep turns it up.',
@@ -216,6 +216,9 @@ export const FEELINGS: readonly Situation[] = [
   {
     id: 'angry',
     rank: RANK.feeling + 3,
+    unless: [
+      '(?:they|theyll|he|she|parents|mum|dad) (?:will |would |is going to |are going to )?be (?:so )?(?:angry|furious|annoyed)',
+    ],
     cues: [
       'angry|furious|pissed|annoyed|frustrated|frustrating|rage|raging|so mad|mad at|fed up|not fair|unfair|want to scream',
     ],

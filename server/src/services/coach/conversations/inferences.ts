@@ -45,7 +45,11 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
   ],
   ['guilt-after-eating', [...ATE, 'after|eating'], EATING, REMORSE],
   ['fear-of-eating', EATING, FEAR],
-  ['skipped-meal', VERY_LITTLE, [...EATING, 'coffee|tea|coke|gum|caffeine|all day|empty stomach']],
+  [
+    'skipped-meal',
+    VERY_LITTLE,
+    [...EATING, 'coffee|tea|coke|gum|energy drinks|caffeine|all day|empty stomach'],
+  ],
   [
     'food-around',
     FOODS,
@@ -66,6 +70,7 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
       'tiny|thinner|skinnier|smaller|slimmer|shrinking|jealous|envy|lost weight|eats? (?:less|nothing)',
     ],
   ],
+  ['body-image', ['photos?|pictures?|pics?|selfies?|look'], DISLIKE],
   ['body-image', BODY_WORDS, DISLIKE],
   [
     'eating-out',

@@ -71,7 +71,9 @@ export const PEOPLE: readonly Situation[] = [
         answers: [
           {
             chip: 'Finding the words',
-            cues: ['words|what to say|how to (?:start|say)|bring it up'],
+            cues: [
+              'words|what to say|what (?:would|do|should|could) i say|how to (?:start|say)|bring it up',
+            ],
             next: {
               say: "You could say or text: \"I've been struggling with food, and it's hard to talk about. I don't need you to fix it. Could you listen, and check in on me sometimes?\" Pick a quiet time, away from a meal.",
             },
@@ -124,6 +126,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'no-access-to-care',
     rank: RANK.circumstance + 8,
     cues: [
+      '(?:they|doctors) never listen',
       'wait(?:ing)? ?list|can not (?:afford|get|find) (?:a |any )?(?:therapy|therapist|treatment|help|doctor)|no insurance|turned (?:me )?away|(?:doctor|gp) (?:\\w+ ){0,2}(?:dismissed|not (?:listen|take|believe|care)|brushed|said i)',
     ],
     open: [

@@ -103,6 +103,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'slip',
     rank: RANK.circumstance + 7,
     cues: [
+      '(?:days|weeks|months) clean',
       '(?:all|work|progress|effort) (?:\\w+ ){0,2}for nothing',
       'relapsed|relapsing|relapse|slipped|slipping|slip|(?:messed|screwed|fucked) (?:it )?up|blew it|ruined (?:it|everything|my|all)|did it again|happened again|gave in|caved|square one|back to old|(?:broke|lost) my streak|was doing (?:so |really )?(?:well|good)|i failed|going backwards',
     ],

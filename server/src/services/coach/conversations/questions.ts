@@ -15,7 +15,7 @@ export const ALONE = [
   'alone|on my own|by myself|no one|(?:everyone|they) (?:is|are) (?:asleep|out)',
 ];
 export const SOMEONE = [
-  'friends?|flatmates|housemates|parents|kids|mum|dad|sister|brother|partner|husband|wife|boyfriend|girlfriend|flatmate|roommate|housemate|aunt|nan|someone',
+  'downstairs|upstairs|next room|other room|friends?|flatmates|housemates|parents|kids|mum|dad|sister|brother|partner|husband|wife|boyfriend|girlfriend|flatmate|roommate|housemate|aunt|nan|someone',
 ];
 
 export const EAT_NOW: Step = {

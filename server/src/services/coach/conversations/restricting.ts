@@ -131,7 +131,7 @@ export const RESTRICTING: readonly Situation[] = [
         answers: [
           {
             chip: "That I don't deserve it",
-            cues: ['deserve|earn|earned|greedy|lazy'],
+            cues: ['not deserve|deserve|earn|earned|greedy|lazy'],
             next: {
               say: "That's a cruel thing to have to listen to. Food is a need, like sleep, and nobody has to qualify for it. You can disagree with that voice by what you do, before you believe it. Start your meal or snack now.",
               action: urgeTool('restrict'),

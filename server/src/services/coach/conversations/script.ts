@@ -43,6 +43,8 @@ export const RANK = {
   disclosure: 90,
   /** From here up, the reply is never left to a model or a lesson. */
   boundary: 80,
+  /** From here up, it needs help now, even in the middle of a disclosure. */
+  pressing: 63,
   /** From here up, a message changes the subject even while a question is waiting. */
   behaviour: 60,
   circumstance: 50,

@@ -69,7 +69,7 @@ export const SMALL_TALK: readonly Situation[] = [
     aside: true,
     cues: [
       '(?:did|does|is|will) not (?:really )?(?:work|working|help|helping)|never works|tried (?:that|it|everything)|already tried|still (?:there|here|strong|want to|feel)|getting (?:worse|stronger)|not going away',
-      '(?:too|so|really) hard|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
+      '(?:too|so|really) (?:hard|strong|intense)|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
     ],
     leads: [
       "I'm sorry it's this hard. That doesn't mean you're doing it wrong.",
@@ -80,6 +80,25 @@ export const SMALL_TALK: readonly Situation[] = [
       {
         say: "It's wearing when nothing seems to shift, and it doesn't mean you're doing it wrong. Tell me what you're up against, and we can try something else.",
         chips: COMMON_CHIPS,
+      },
+    ],
+  },
+  {
+    id: 'what-if',
+    rank: RANK.vague + 3,
+    aside: true,
+    broad: true,
+    cues: [
+      'what if|(?:they|theyll|he|she|parents|mum|dad) (?:will |would |is going to |are going to )?(?:be (?:so )?(?:angry|mad|upset|furious)|freak)',
+    ],
+    leads: [
+      "That's an understandable worry. It's a prediction, though, and you needn't settle it now.",
+      'Fear is good at writing the worst ending. You only have to manage the next step.',
+    ],
+    open: [
+      {
+        say: "That sounds like a worry that's been going round. It's a prediction, and you needn't settle it now. Is it mostly about food, your body or other people?",
+        chips: ["I'm scared to eat", "I'm scared of gaining weight", 'I want to tell someone'],
       },
     ],
   },
@@ -136,7 +155,7 @@ export const SMALL_TALK: readonly Situation[] = [
     aside: true,
     cues: [
       '^i know(?: \\w+){0,3}$',
-      '^(?:ok|yes|yeah|yep|sure|alright|right|fine|done|i guess|true|got it)(?: ok| then| done)?$|i (?:will|can|could) (?:try|do|give)|will do|makes sense|you are right|good idea|^ok (?:, )?i (?:will|am|have|did)',
+      '^(?:ugh )?(?:ok|yes|yeah|yep|sure|alright|right|fine|done|i guess|true|got it)(?: ok| then| done)?$|i (?:will|can|could) (?:try|do|give)|will do|makes sense|you are right|good idea|^ok (?:, )?i (?:will|am|have|did)',
     ],
     open: [
       {

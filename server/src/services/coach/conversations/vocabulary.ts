@@ -16,7 +16,7 @@ export const A_LOT: Cues = [
   'whole|entire|half (?:a|the) (?:cake|loaf|jar|tub|box|pack\\w*)|loads|tons|the lot|so many|too many|so much|too much|packets?|packs?|tubs?|boxes|box|jar|loaf|bags?|bowls|family size|everything|all of (?:it|them)',
 ];
 export const VERY_LITTLE: Cues = [
-  'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
+  'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|energy drinks|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
 ];
 export const DAYS: Cues = [
   'day (?:\\d+|two|three|four|five)|(?:\\d+|two|three|four|five|few|several|for) days|(?:second|third|fourth) day|all week|since (?:mon|tues|wednes|thurs|fri|satur|sun|yester)day',
