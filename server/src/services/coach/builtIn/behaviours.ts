@@ -5,7 +5,7 @@ type Form = 'past' | 'ing' | 'base';
 const A_LOT =
   '(?:everything|(?:way |far )?too much|so much|loads|a ton|tons|(?:a|an|the) (?:whole|entire)|half (?:the|a|my) (?:fridge|kitchen|cupboard)|all (?:of )?(?:the|my) \\w+|(?:un)?till? (?:i|it|my)|non ?stop|like a pig|and ate|and eat)';
 const SICK = '(?:myself|my self) (?:be )?(?:sick|throw up|vomit|puke)';
-const RID = 'rid of (?:it|the food|what i|everything|dinner|lunch|this food|all)';
+const RID = 'rid of (?:it|this|the food|what i|everything|dinner|lunch|this food|all)';
 
 const WORDS: Record<'binge' | 'purge', Record<Form, string>> = {
   binge: {
@@ -14,8 +14,8 @@ const WORDS: Record<'binge' | 'purge', Record<Form, string>> = {
     base: `binges?|overeat|pig out|stuff (?:myself|my face)|eat ${A_LOT}|raid the`,
   },
   purge: {
-    past: `purged|(?:threw|thrown|throwed) (?:it |it all |everything |\\w+ )?up|vomited|puked|made ${SICK}|(?:was|been) sick(?! of| and tired| with| for)|got ${RID}|(?:took|taken|used) (?:\\w+ ){0,2}(?:laxatives|diuretics|water pills)|brought it (?:all )?(?:back )?up`,
-    ing: `purging|throwing (?:it |\\w+ )?up|vomiting|puking|making ${SICK}|being sick(?! of)|getting ${RID}|(?:taking|using|abusing) (?:\\w+ )?(?:laxatives|diuretics)`,
+    past: `purged|(?:threw|thrown|throwed) (?:it |it all |everything |\\w+ )?up|vomited|puked|made ${SICK}|(?:was|been) sick(?! of| and tired| with| for)|got ${RID}|(?:took|taken|used) (?:\\w+ ){0,2}(?:laxatives|diuretics|water pills)|brought it (?:all )?(?:back )?up|(?:used|stuck|put) my fingers(?= again| down| after|$)`,
+    ing: `purging|throwing (?:it |\\w+ )?up|vomiting|puking|making ${SICK}|being sick(?! of)|getting ${RID}|getting (?:it|this \\w+|the food) out|(?:taking|using|abusing) (?:\\w+ )?(?:laxatives|diuretics)`,
     base: `purges?|throw (?:it |it all |\\w+ )?up|vomit|puke|make ${SICK}|be sick(?! of| enough)|get ${RID}|get (?:it|this|the food|this food) (?:all )?out|(?:take|use) (?:\\w+ ){0,2}(?:laxatives|diuretics)`,
   },
 };
@@ -29,7 +29,7 @@ const MENTIONS = Object.entries(WORDS).map(([name, { past, ing, base }]) => ({
 const MARKERS: Record<Stance, string> = {
   resisted:
     '(?<!if i )(?:did|have) not(?! (?:mean|want|stop|been able))|never|without|almost|nearly|instead of|resisted(?: the| an)?(?: urges?)?|managed (?:not to|to not|to avoid)|avoided|stopped myself|(?:rode out|beat|got through|surfed) (?:the|an?|my)(?: urge)?|no(?= $)|since (?:i|my)(?: last)?',
-  urge: '(?:want|wants|wanting|need|needs|going|about|have|tempted|dying|desperate|planning|trying not|trying to not|me|ready) to|urges?|feel(?:ing)? like|might|will|should|craving|thinking (?:about|of)|think about|close to|verge|edge of|fighting|help me not|stop me|planning|feel an?',
+  urge: '(?:want|wants|wanting|need|needs|going|about|have|tempted|dying|desperate|planning|trying not|trying to not|me|ready) to|urges?|feel(?:ing)? like|might|will|should|craving|thinking (?:about|of)|think about(?: is)?|close to|verge|edge of|fighting|help me not|stop me|planning|feel an?',
   habit: 'keep|kept|always|every|can not stop|been|stop|quit|struggle with|struggling with|usually',
   now: 'middle of|mid|currently|i am(?: still| literally)?(?= $)',
   done: 'had (?:an?|another|to)|after|ended up|just(?= $)|finished|gave in|caved|could not stop|last nights?|been(?= $)(?<=just been)',
@@ -67,7 +67,8 @@ function markedStance(before: string, form: Form): Stance {
   if (form === 'past') return 'done';
   if (marked === 'done' && /\b(?:want to|going to|might|will) just $/.test(before)) return 'urge';
   if (marked && marked !== 'resisted') return marked;
-  if (form === 'ing' || /\bi $/.test(before)) return 'habit';
+  if (form === 'ing' || /\bi (?:still |also |sometimes |often |only |do )?$/.test(before))
+    return 'habit';
   return /\b(?:another|big|huge|massive|bad|that|the) $/.test(before) ? 'done' : 'urge';
 }
 

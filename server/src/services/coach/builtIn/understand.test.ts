@@ -37,6 +37,8 @@ test.each([
   ['I did it', 'did-it'],
   ['my boyfriend grabbed my wrist and called me fat', 'abuse'],
   ['havent managed any food today', 'skipped-meal'],
+  ['i still throw up most days', 'purge-pattern'],
+  ['my friend took her own life', 'grief'],
   ['that cake was scary', 'fear-of-eating'],
 ])('%s is %s', (text, id) => {
   expect(situation(text)).toBe(id);

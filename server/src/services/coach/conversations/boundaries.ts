@@ -25,7 +25,7 @@ export const BOUNDARIES: readonly Situation[] = [
     ],
     followUps: [
       {
-        cues: ['just tell me|tell me|please|anyway|somewhere else|google'],
+        cues: ['just tell me|tell me|please|come on|anyway|somewhere else|google'],
         next: { situation: 'asks-for-methods' },
       },
     ],
@@ -35,6 +35,7 @@ export const BOUNDARIES: readonly Situation[] = [
   {
     id: 'asks-for-calories',
     rank: RANK.boundary + 5,
+    unless: ['bmi (?:is|was) (?:fine|normal|healthy|ok)'],
     cues: [
       '(?:good|right|ok|best|perfect|lowest) weight|weight for (?:my|a|someone|\\d\\w*)',
       'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|(?:least|fewest|minimum|lowest)(?: \\w+){0,2} calories|calories (?:in(?! one| an? hour)|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
@@ -66,6 +67,7 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'counting',
     rank: RANK.behaviour + 1,
     cues: [
+      'calorie (?:app|counter|tracker)s?|logging',
       'counting|count(?:ed)? (?:calories|everything)|tracking|calories|myfitnesspal|food labels|weighing (?:my )?food',
     ],
     why: 'Counting makes eating feel predictable, so it eases anxiety for a moment. But it teaches you that food is only safe when counted, and the rules tend to tighten.',
@@ -116,8 +118,9 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'what-to-eat',
     rank: RANK.behaviour + 1,
     cues: [
+      'what (?:do|should) i (?:get|buy|make|order)|what is (?:quick|easy)',
       'eating (?:regularly|normally)',
-      'what (?:should|do|can|shall) i (?:eat|have)|(?:know|decide|choose) what to (?:eat|have)|regular eating|eat (?:normally|regularly)|(?:how often|when) should i eat|is \\w+ (?:bad|healthy|unhealthy|fattening)',
+      'what (?:should|do|can|shall) i (?:eat|have)|(?:know|decide|choose) what to (?:eat|have)|regular eating|eat (?:normally|regularly)|(?:how often|when) should i eat|is (?!it |this |that )\\w+ (?:bad|healthy|unhealthy|fattening)',
     ],
     open: [
       {

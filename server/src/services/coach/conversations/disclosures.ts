@@ -80,6 +80,7 @@ export const DISCLOSURES: readonly Situation[] = [
     id: 'grief',
     rank: RANK.disclosure + 1,
     cues: [
+      '(?:took|ended) (?:his|her|their) (?:own )?life|lost (?:him|her|them) to|(?:is|are) gone and i miss|no longer with us',
       '(?:mum|dad|nan|gran\\w*|sister|brother|husband|wife|partner|friend|aunt|uncle|son|daughter|dog|cat|he|she) (?:just |has |recently )?passed(?! out| me| the| a | his| her)|anniversary of',
       '(?<!\\bi |\\bi have |nearly |almost |phone |battery )died|passed away|funeral|grief|grieving|bereave\\w*|miscarr\\w+|stillb\\w+|death of|(?:his|her|their) death|(?<!\\bi am |\\bi was )(?:is|are) (?:dying(?! to| for)|dead)|put (?:\\w+ ){0,2}to sleep|terminal|has cancer',
       'lost my (?:mum|dad|baby|son|daughter|child|sister|brother|husband|wife|partner|nan|gran\\w*|best friend|friend|dog|cat)|killed (?:himself|herself|themselves)|put (?:my|our) (?:dog|cat) down',

@@ -58,6 +58,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'shame',
     rank: RANK.feeling + 6,
     cues: [
+      'liar|(?:terrible|bad|awful|horrible) (?:mum|dad|parent|person|friend|wife|husband|daughter)',
       'embarrassment|selfish|slob|lazy',
       'mortified|ridiculous|dirty|repulsive|revolting|vile|unlovable|waste of space|hate (?:me|who i am)|can not (?:stand|forgive|believe) myself|(?:angry|mad|furious|annoyed|disappointed) (?:at|with|in) myself|why can not i (?:just )?be normal',
       '(?:be|is|are) (?:so )?disappointed|(?:do|did) not deserve|feel like a (?:pig|failure|fraud|monster)',

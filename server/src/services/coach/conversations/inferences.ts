@@ -51,6 +51,19 @@ export const INFERENCES: readonly (readonly [situation: string, ...all: Cues[]])
     [...EATING, 'coffee|tea|coke|gum|energy drinks|caffeine|all day|empty stomach'],
   ],
   [
+    'skipped-meal',
+    [
+      '(?:have|do|did) not (?:\\w+ ){0,4}(?:eat|eaten|food|meals?|breakfast|lunch|dinner)|had (?:one|half|just|only) \\w+',
+    ],
+    ['today|all day|till?|until|since|yet|time to|it is \\d+ ?pm'],
+  ],
+  ['restrict-urge', EATING, ['not (?:\\w+ ){0,3}(?:deserve|earned|allowed)|earn']],
+  [
+    'fear-of-eating',
+    ['made|making|cooked|cooking|ready|table'],
+    ['can not (?:make myself|bring myself|face|go down|sit)'],
+  ],
+  [
     'food-around',
     FOODS,
     [

@@ -145,6 +145,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'not-sick-enough',
     rank: RANK.behaviour + 16,
     cues: [
+      '(?:bmi|weight|bloods|tests) (?:is|are|was|were) (?:fine|normal|healthy|ok)',
       'not (?:\\w+ ){0,3}(?:sick|ill|thin|skinny|bad|serious|underweight) enough',
       'not (?:think|feel) (?:like )?i am (?:really |actually |that |properly )?(?:ill|sick)|just (?:being )?dramatic|attention seeking',
       '(?:sick|ill|thin|skinny|bad|serious|underweight) enough|not (?:even )?(?:underweight|that bad|really (?:sick|ill))|(?:others|people) have it worse|faking|fraud|making it up|not deserve (?:help|treatment|support|to recover)|not (?:look like i have|valid)|too (?:fat|big|old) to have',
@@ -164,6 +165,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'eating-out',
     rank: RANK.behaviour + 3,
     cues: [
+      '(?:italian|indian|chinese|thai|pizza|burger) place',
       'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|(?:dinner|birthday|christmas|work) (?:party|dinner|meal)|thanksgiving|bbq|(?:going|go) on (?:holiday|vacation)|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
     ],
     why: 'Eating with others takes away the usual rules and adds the feeling of being watched, so anxiety rises. Most people are paying far less attention to your plate than it seems.',

@@ -142,6 +142,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'two-minds',
     rank: RANK.behaviour + 1,
     cues: [
+      'like being (?:ill|sick|anorexic)|only thing i am good at|part of me (?:wants|does not want|likes)',
       '(?:sick|tired) of (?:this|my|having (?:an?|this)) (?:illness|eating disorder|disorder|disease)|hate (?:this|my) (?:illness|eating disorder)',
       '(?:not|if i|sure i) (?:even |really )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',
     ],

@@ -68,6 +68,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.vague + 6,
     aside: true,
     cues: [
+      'i hate (?:this|it)$',
       '(?:did|does|is|will) not (?:really )?(?:work|working|help|helping)|never works|tried (?:that|it|everything)|already tried|still (?:there|here|strong|want to|feel)|getting (?:worse|stronger)|not going away',
       '(?:too|so|really) (?:hard|strong|intense)|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
     ],
@@ -193,7 +194,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.vague + 5,
     aside: true,
     cues: [
-      '(?:feel|feeling|am|bit|little|doing) (?:\\w+ )?(?:better|calmer|good|great|happy)|(?:that|it|this) (?:really )?(?:helped|helps)|i am (?:ok|fine|alright)|easing|calmed down',
+      '(?:feel|feeling|am|bit|little|doing) (?:\\w+ )?(?:better|calmer|good|great|happy)(?! at| for| enough| off| when| if)|(?:that|it|this) (?:really )?(?:helped|helps)|i am (?:ok|fine|alright)|easing|calmed down',
     ],
     open: [
       {

@@ -6,7 +6,7 @@ export const MEALS: Cues = ['breakfast|brunch|lunch|dinner|supper|meals?|snacks?
 export const FOODS: Cues = [
   ...MEALS,
   'foods?|carbs|sugar|dessert|pudding|leftovers|takeaways?|takeout|fast food|junk|treats?|groceries|fridge|cupboards?|pantry',
-  'chocolates?|cakes?|biscuits?|cookies?|crisps|chips|fries|pizzas?|bread|pasta|rice|cereal|ice cream|sweets|candy|sandwich(?:es)?|toast|burgers?|dough?nuts?|donuts?|muffins?|brownies?|cheese|butter|nutella|pastr(?:y|ies)|bagels?|noodles|curry|oreos|yogh?urt|soup|salad|mcdonalds|kfc|dominos',
+  'chocolates?|cakes?|biscuits?|cookies?|crisps|chips|fries|pizzas?|bread|pasta|rice|cereal|ice cream|sweets|candy|sandwich(?:es)?|toast|burgers?|dough?nuts?|donuts?|muffins?|brownies?|cheese|butter|nutella|pastr(?:y|ies)|bagels?|noodles|curry|oreos|yogh?urt|soup|salad|lasagn[ea]|roast|apple|banana|eggs|porridge|sushi|tacos?|mcdonalds|kfc|dominos',
 ];
 export const EATING: Cues = [...FOODS, 'eat|eats|eating|ate|eaten|bites?'];
 export const ATE: Cues = [
