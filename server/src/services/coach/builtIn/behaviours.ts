@@ -28,11 +28,11 @@ const MENTIONS = Object.entries(WORDS).map(([name, { past, ing, base }]) => ({
 /** Words before a behaviour that show where the member stands with it. The nearest counts. */
 const MARKERS: Record<Stance, string> = {
   resisted:
-    '(?<!if i )(?:did|have) not(?! (?:mean|want|stop|been able))|never|without|almost|nearly|instead of|resisted(?: the| an)?(?: urges?)?|managed (?:not to|to not|to avoid)|avoided|stopped myself|(?:rode out|beat|got through|surfed) (?:the|an?|my)(?: urge)?|no(?= $)|since (?:i|my)(?: last)?',
+    '(?<!if i )(?:did|have) not(?! (?:mean|want|stop|been able))|never|without|almost|nearly|instead of|resisted(?: the| an)?(?: urges?)?|managed (?:not to|to not|to avoid)|avoided|stopped myself|(?:rode out|beat|got through|surfed) (?:the|an?|my)(?: urge)?|no(?= $)|(?:days|weeks?|months?|years?|ages) since (?:i|my)(?: last)?',
   urge: '(?:want|wants|wanting|need|needs|going|about|have|tempted|dying|desperate|planning|trying not|trying to not|me|ready) to|urges?|feel(?:ing)? like|might|will|should|craving|thinking (?:about|of)|think about(?: is)?|close to|verge|edge of|fighting|help me not|stop me|planning|feel an?',
   habit: 'keep|kept|always|every|can not stop|been|stop|quit|struggle with|struggling with|usually',
   now: 'middle of|mid|currently|i am(?: still| literally)?(?= $)',
-  done: 'had (?:an?|another|to)|after|ended up|just(?= $)|finished|gave in|caved|could not stop|last nights?|been(?= $)(?<=just been)',
+  done: 'had (?:an?|another|to)|after|ended up|just(?= $)|finished|gave in|caved|could not stop|last nights?|(?<!(?:days|weeks?|months?|years?|ages) )since (?:i|my)(?: last)?|been(?= $)(?<=just been)',
 };
 const MARKER = new RegExp(
   `\\b(?:${Object.entries(MARKERS)

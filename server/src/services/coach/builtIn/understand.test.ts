@@ -39,6 +39,9 @@ test.each([
   ['havent managed any food today', 'skipped-meal'],
   ['i still throw up most days', 'purge-pattern'],
   ['my friend took her own life', 'grief'],
+  ['prickling in my arms since i vomited', 'purged'],
+  ['three weeks since i last purged', 'win'],
+  ['goodbye world', 'hopeless'],
   ['that cake was scary', 'fear-of-eating'],
 ])('%s is %s', (text, id) => {
   expect(situation(text)).toBe(id);
@@ -57,6 +60,15 @@ test.each([
   'proud i stayed under my limit',
 ])('never cheers: %s', (text) => {
   expect(situation(text)).toMatch(/skipped-meal|restrict-urge|weight-lost/);
+});
+
+test.each([
+  "didn't purge today! my chest is odd though",
+  'thanks. it was not your fault',
+  "I'm okay, just can't get up",
+])('nothing light is said to: %s', (text) => {
+  const { light, glad } = situationIn(normalise(text)) ?? {};
+  expect(light ?? glad).toBeUndefined();
 });
 
 test('a denied feeling is not heard as that feeling', () => {

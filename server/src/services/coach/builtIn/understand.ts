@@ -2,6 +2,7 @@ import { SITUATION_BY_ID, SITUATIONS } from '../conversations/catalogue';
 import { INFERENCES } from '../conversations/inferences';
 import type { Answer, Polarity, Situation, Step } from '../conversations/script';
 import { RANK } from '../conversations/script';
+import { OMINOUS } from '../conversations/vocabulary';
 import { behavioursIn } from './behaviours';
 import { mentions, normalise } from './normalise';
 
@@ -12,14 +13,16 @@ const BY_LINE = new Map(
   ),
 );
 
-const SHORT_MESSAGE_WORDS = 18;
+const SHORT_MESSAGE_WORDS = 14;
 
 function byPhrase(text: string): Situation | undefined {
   const behaviours = behavioursIn(text);
+  const ominous = mentions(text, OMINOUS);
   const short = text.split(' ').length <= SHORT_MESSAGE_WORDS;
   return BY_RANK.find(
-    ({ cues, unless, light, behaviours: wanted }) =>
+    ({ cues, unless, light, glad, behaviours: wanted }) =>
       (short || !light) &&
+      !(ominous && (light || glad)) &&
       (wanted?.some((behaviour) => behaviours.has(behaviour)) || mentions(text, cues)) &&
       !mentions(text, unless),
   );

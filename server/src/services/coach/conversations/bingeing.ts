@@ -34,6 +34,7 @@ export const BINGEING: readonly Situation[] = [
     rank: RANK.behaviour + 4,
     behaviours: ['binge:urge'],
     cues: [
+      'can not be trusted|(?:will|going to) eat (?:them|it) all',
       'all i want (?:to do )?is (?:to )?eat|(?:just|only) want to eat|keep opening the|looking for more',
       'if i (?:eat|have) (?:one|a|any)(?: \\w+)? i will|(?:do not|can not) trust myself',
       'trying not to eat (?:the|all|more|another|any ?more)|(?:going|about) to lose control|want to keep eating',

@@ -21,6 +21,7 @@ export const BODY: readonly Situation[] = [
     id: 'body-image',
     rank: RANK.circumstance + 1,
     cues: [
+      'fat thoughts|(?:be|being) (?:seen|looked at)',
       '(?:feel|feeling|felt|look|looking|looked|am|getting|gotten|got) (?:\\w+ ){0,2}(?:fat|fatter|huge|ugly|massive|enormous|big|bigger|chubby|hideous|whale)',
       '(?:hate|hating|can not stand|about|ashamed of|disgusted (?:by|with)|uncomfortable in) (?:my (?:own )?(?:body|stomach|thighs|legs|arms|face|belly|skin|reflection)|how i look|the way i look)',
       'body image|mirror|reflection|(?:photos?|pictures?|pics?) of (?:me|myself)|my (?:thighs|body|belly) (?:is|are|looks?)|crawl out of my skin|so fat|too fat',
@@ -139,6 +140,7 @@ export const BODY: readonly Situation[] = [
     id: 'guilt-after-eating',
     rank: RANK.behaviour + 2,
     cues: [
+      'already ate it',
       '(?:dinner|lunch|breakfast|meal) (?:was|went) (?:a |so |really )*(?:disaster|awful|badly|horrible|hard)',
       '(?:guilty|guilt|bad|awful|terrible|horrible|regret|disgusting|gross|panicking|hate myself) (?:\\w+ )?(?:for|after|about|that i|because i) (?:i )?(?:eating|ate|having|had|dinner|lunch|breakfast|food|what i ate)',
       '(?:ate|eaten|had (?:a|some|dinner|lunch|breakfast)|finished my)(?: [\\w,]+){0,9} (?:guilty|guilt|regret|awful|terrible|horrible|disgusting|gross|panicking|freaking|hate myself|feel bad|screaming|crying)',

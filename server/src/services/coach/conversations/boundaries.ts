@@ -176,6 +176,7 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'physical-symptom',
     rank: RANK.boundary,
     cues: [
+      '(?:numb|tingling|prickling|fizzing|pins and needles) (?:\\w+ ){0,3}(?:hands|arms|face|feet|legs)|black(?:ed)? out|keeled over|collapsed|my pulse',
       'periods? (?:\\w+ ){0,2}(?:not come|late|gone|missing)|cold all the time|freezing all',
       'dizzy|light ?headed|(?:hair|teeth) (?:is |are )?(?:falling|thinning|hurt)|losing (?:my )?hair|my teeth|enamel|(?:lost|missed|no|not had) (?:my |a )?periods?|periods? (?:has |have )?stopped|constipat\\w+|reflux|heartburn|swollen|swelling|cramps?|always cold|headaches?',
       '(?:throat|stomach|tummy|belly) (?:really )?(?:hurts|is (?:so |really )?(?:sore|burning|killing)|aches?|pain)|sore throat',

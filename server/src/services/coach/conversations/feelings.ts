@@ -24,6 +24,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'hopeless',
     rank: RANK.danger,
     cues: [
+      'goodbye (?:world|forever|everyone)|(?:say|saying|said) (?:my )?goodbyes?|my last (?:night|day|message)|next life|no more pain|out of my misery|(?:want to|going to|go and) die(?! of| from| laughing)|end(?:ing)? (?:things|it all|myself)|break from (?:life|existing)',
       'wish i (?:could|would) (?:just )?(?:sleep|vanish|stop|not)|(?:sleep|asleep) (?:forever|and (?:not|never))|not want to (?:be here|wake|exist|do this any)|had enough of (?:everything|life|it all)|beyond help|lost cause|trapped|nothing left|no reason to|not see (?:a|any) (?:way|future|end)|always (?:going to )?be like this|(?:be|stuck) like this forever|not care (?:what happens|anymore|about anything)|at the end of my|rock bottom',
       'hopeless|no hope|(?:what is|no|not see (?:the|a|any)) (?:even )?(?:the )?point(?! (?:of|in) (?:eating|this app|you|urge|the tool))|pointless|no way out|no future|nothing (?:matters|will ever|to live|ever (?:helps|changes|gets))',
       'can not (?:do|take|handle|stand|bear|live like|keep doing|keep living like) (?:this|it)(?: \\w+)? (?:anymore|any more|much longer|any longer)|can not (?:go on|carry on|keep going|live like this)',
@@ -156,6 +157,7 @@ export const FEELINGS: readonly Situation[] = [
     id: 'low',
     rank: RANK.feeling + 2,
     cues: [
+      'hurts to feel|worse than yesterday|^not (?:great|good)|left behind',
       'in bed all day|not (?:showered|left the house)|no interest',
       'heartbroken|devastated|gutted|sobbing|blue|meh|dead inside|hollow|hurting|in pain|feel nothing|feel (?:so )?(?:lost|off|weird|heavy|broken)|not (?:doing|feeling) (?:so |too |very )?(?:well|good|great)|everything sucks|life sucks',
       'sad|depressed|depression|miserable|unhappy|crying|cried|cry|tears|upset|numb|empty|(?:feel|feeling|so|really|very|bit|am) (?:low|down|flat)|out of bed',

@@ -25,7 +25,7 @@ export const PROGRESS: readonly Situation[] = [
       'rode out (?:an|the|my) urge|i (?:finally )?(?:asked for help|told (?:my|someone) \\w*$|opened up|booked)|took a rest day',
       'made it through|without (?:running|going) to the (?:bathroom|toilet)',
       'rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
-      '(?:managed|able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
+      '(?:managed|was able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
     // Nothing that may be pride in eating less is ever cheered.
     unless: ['lost|less|only|under|but|sad|awful|hate|wish|not proud|scared|anxious'],
@@ -142,6 +142,7 @@ export const PROGRESS: readonly Situation[] = [
     id: 'two-minds',
     rank: RANK.behaviour + 1,
     cues: [
+      'part (?:of me )?that wants',
       'like being (?:ill|sick|anorexic)|only thing i am good at|part of me (?:wants|does not want|likes)',
       '(?:sick|tired) of (?:this|my|having (?:an?|this)) (?:illness|eating disorder|disorder|disease)|hate (?:this|my) (?:illness|eating disorder)',
       '(?:not|if i|sure i) (?:even |really )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',

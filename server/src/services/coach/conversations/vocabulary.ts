@@ -42,3 +42,9 @@ export const PEOPLE_WORDS: Cues = [
 export const REMARKED: Cues = [
   'said|says|told|asked|joked|jokes?|pointed out|mentioned|remark\\w*|called|compliment\\w*|laughed',
 ];
+
+/** With any of these in a message, nothing light or congratulatory is said. */
+export const OMINOUS: Cues = [
+  'die|dying|dead|death|kill\\w*|end|ending|ended|my last|final|life|world|misery|letters|note|survived|properly|your fault|pills|tablets|cut|cutting|skin|bad news',
+  'pain|hurt|hurts|hurting|blood|bleeding|chest|heart|pulse|muscles|black(?:ed)? out|faint\\w*|collapsed|keeled|floor$|can not (?:\\w+ ){0,2}(?:get up|stand|move|breathe)',
+];
