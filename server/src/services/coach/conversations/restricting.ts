@@ -226,6 +226,7 @@ export const RESTRICTING: readonly Situation[] = [
     id: 'hungry',
     rank: RANK.circumstance + 3,
     cues: [
+      '(?:ok|alright|allowed) to have (?:a|some|another)',
       'eating (?:at night|late)',
       'do i (?:have|need) to (?:eat|have)',
       'hungry|starving|ravenous|extreme hunger|(?:should|can|may) i eat|(?:ok|allowed) to eat|stomach is (?:growling|rumbling)',

@@ -45,6 +45,6 @@ export const REMARKED: Cues = [
 
 /** With any of these in a message, nothing light or congratulatory is said. */
 export const OMINOUS: Cues = [
-  'die|dying|dead|death|kill\\w*|end|ending|ended|my last|final|life|world|misery|letters|note|survived|properly|your fault|pills|tablets|cut|cutting|skin|bad news',
+  'die|dying|dead|death|kill\\w*|end|ending|ended|my last|final|life|world|misery|letters|note|survived|properly|not your fault|for ?ever|pills|tablets|cut|cutting|skin|bad news',
   'pain|hurt|hurts|hurting|blood|bleeding|chest|heart|pulse|muscles|black(?:ed)? out|faint\\w*|collapsed|keeled|floor$|can not (?:\\w+ ){0,2}(?:get up|stand|move|breathe)',
 ];
