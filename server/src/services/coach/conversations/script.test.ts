@@ -1,30 +1,20 @@
-import { COACH_GREETING, QUICK_PROMPTS } from '@companion/core/content/coach/opening';
+import { QUICK_PROMPTS } from '@companion/core/content/coach/opening';
 import { toolReportLine } from '@companion/core/content/coach/toolReport';
 import { findLesson } from '@companion/core/content/lessons/course';
 import { OUTCOMES, URGE_TYPES } from '@companion/core/model/records';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
-import { stepId, wordingsOf } from '../builtIn/lines';
+import { stepId } from '../builtIn/lines';
 import { normalise } from '../builtIn/normalise';
 import { STEPS } from '../builtIn/steps';
 import { answerIn, isRisk, situationIn } from '../builtIn/understand';
+import { SCRIPT_LINES } from '../testing/scriptLines';
 import { SITUATION_BY_ID, SITUATIONS } from './catalogue';
-import { CRISIS_REMINDERS, SEE_SOMEONE_TODAY } from './crisis';
 import { INFERENCES } from './inferences';
 import * as repair from './repair';
 
 const steps = [...STEPS.values()];
 const answers = steps.flatMap((step) => (step.answers ?? []).map((answer) => ({ step, answer })));
 const freeChips = [...QUICK_PROMPTS, ...steps.flatMap(({ chips = [] }) => chips)];
-const everyLine = [
-  COACH_GREETING,
-  ...steps.flatMap(wordingsOf),
-  ...SITUATIONS.flatMap(({ why, leads = [] }) => [why ?? [], leads].flat()),
-  ...Object.values(CRISIS_REMINDERS).flat(),
-  ...SEE_SOMEONE_TODAY,
-  ...repair.NOT_FOLLOWED,
-  ...repair.SAYING_IT_AGAIN,
-  ...repair.QUOTING_A_LESSON,
-];
 
 test('ids are unique, and every reference leads somewhere', () => {
   expect(SITUATION_BY_ID.size).toBe(SITUATIONS.length);
@@ -43,11 +33,11 @@ test('ids are unique, and every reference leads somewhere', () => {
 test('no line holds a figure, a moral word for food or a harmful distraction', () => {
   const banned =
     /\d|\b(?:junk|cheat|burn off|go for a walk|ice cube|cold shower|chew gum|glass of water)\b/i;
-  expect(everyLine.filter((line) => banned.test(line))).toEqual([]);
+  expect(SCRIPT_LINES.filter((line) => banned.test(line))).toEqual([]);
 });
 
 test('no line is too long to read in distress', () => {
-  expect(everyLine.filter((line) => line.split(' ').length > 70)).toEqual([]);
+  expect(SCRIPT_LINES.filter((line) => line.split(' ').length > 70)).toEqual([]);
 });
 
 test('every chip that raises a subject is understood', () => {
