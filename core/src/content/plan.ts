@@ -5,6 +5,7 @@ export interface PlanSection {
   kind: Exclude<PlanItemKind, 'activity'>;
   title: string;
   invitation: string;
+  addLabel: string;
   fieldLabel: string;
   suggestions: readonly string[];
 }
@@ -15,6 +16,7 @@ export const PLAN_SECTIONS: readonly PlanSection[] = [
     title: 'Someone I trust',
     invitation:
       'One tap opens a message to them, already written. You can change it before it goes.',
+    addLabel: 'Add someone',
     fieldLabel: 'Their name',
     suggestions: [],
   },
@@ -22,6 +24,7 @@ export const PLAN_SECTIONS: readonly PlanSection[] = [
     kind: 'reason',
     title: 'My reasons',
     invitation: 'What would you like more room for in your life?',
+    addLabel: 'Add a reason',
     fieldLabel: 'A reason of your own',
     suggestions: [
       'I want my evenings back',
@@ -33,6 +36,7 @@ export const PLAN_SECTIONS: readonly PlanSection[] = [
     kind: 'step',
     title: 'What helps me',
     invitation: 'Small things you can do even when it is hard to think.',
+    addLabel: 'Add something that helps',
     fieldLabel: 'Something that helps',
     suggestions: [
       'Go to a different room',

@@ -11,7 +11,6 @@ export function dialString(typed: string): string {
 /** Says what is wrong with a trusted person's number, or null when nothing is. */
 export function phoneProblem(typed: string): string | null {
   const dialled = dialString(typed);
-  if (dialled === '') return 'Add their number, so that one tap reaches them';
   if (!/^\+?\d{3,}$/.test(dialled)) return 'Use digits, with a + at the start if needed';
   return dialled.length > LIMITS.phone ? 'That number is too long' : null;
 }

@@ -10,7 +10,9 @@ export const LIGHT = {
   scrim: 'rgba(1, 22, 35, 0.7)',
 
   page: GREY[50],
+  sheet: WHITE,
   card: WHITE,
+  cardEdge: WHITE,
   field: GREY[50],
   line: GREY[100],
   outline: GREY[500],
@@ -52,7 +54,9 @@ export const DARK: Theme = {
   scrim: 'rgba(0, 0, 0, 0.75)',
 
   page: NAVY[900],
+  sheet: NAVY[900],
   card: NAVY[700],
+  cardEdge: '#0f3a59',
   field: NAVY[900],
   line: '#174464',
   outline: NAVY[400],
@@ -82,8 +86,8 @@ export const DARK: Theme = {
 
 /** The backgrounds that each text colour may sit on. A test holds every pair to WCAG AA. */
 export const TEXT_PAIRS = {
-  ink: ['page', 'card', 'field', 'picked', 'calm', 'warm', 'myBubble'],
-  muted: ['page', 'card', 'field', 'picked', 'warm'],
+  ink: ['page', 'sheet', 'card', 'field', 'picked', 'calm', 'warm', 'myBubble'],
+  muted: ['page', 'sheet', 'card', 'field', 'picked', 'warm'],
   link: ['page', 'card', 'picked', 'calm', 'warm'],
   problem: ['page', 'card', 'warm'],
   onChrome: ['chrome', 'hero'],

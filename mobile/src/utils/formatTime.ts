@@ -1,5 +1,5 @@
 import { addDays } from '@companion/core/rules/days';
-import type { LocalDate } from '@companion/core/model/time';
+import type { Instant, LocalDate } from '@companion/core/model/time';
 
 const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const DAY = new Intl.DateTimeFormat(undefined, {
@@ -32,4 +32,11 @@ export function dayName(date: LocalDate, today: LocalDate): string {
   if (date === addDays(today, -1)) return 'Yesterday';
   const noon = new Date(`${date}T12:00:00`);
   return date.slice(0, 4) === today.slice(0, 4) ? DAY.format(noon) : fullDate(noon);
+}
+
+/** The time a record was made. After travel only its local hour is known, so that is shown. */
+export function recordTime(madeAt: Instant, localHour?: number): string {
+  const date = new Date(madeAt);
+  if (localHour === undefined || localHour === date.getHours()) return timeOfDay(date);
+  return `Around ${timeOfDay(new Date(2000, 0, 1, localHour))}`;
 }

@@ -48,7 +48,7 @@ export function OnboardingFrame({
           </Text>
           <HelpButton />
         </View>
-        <View className="flex-1 overflow-hidden rounded-t-sheet bg-card">
+        <View className="flex-1 overflow-hidden rounded-t-sheet bg-sheet">
           <ScreenBody key={stepIndex} bottomRoom={bottom} footer={footer}>
             {children}
           </ScreenBody>

@@ -6,7 +6,7 @@ import { classNames } from '@/lib/classNames';
 
 import { Touchable, type TouchableProps } from './Touchable';
 
-const FACE = 'gap-3 rounded-card bg-card p-5';
+const FACE = 'gap-3 rounded-card border border-card-edge bg-card p-5';
 const SHADOW = { boxShadow: CARD_SHADOW };
 
 export function Card({ className, ...props }: Omit<ViewProps, 'style'>): ReactElement {

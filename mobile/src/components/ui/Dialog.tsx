@@ -24,7 +24,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow items-center justify-center p-5"
           >
-            <Card className="w-full max-w-[420px] gap-4 border border-line">
+            <Card className="w-full max-w-[420px] gap-4">
               <Heading>{title}</Heading>
               {children}
             </Card>

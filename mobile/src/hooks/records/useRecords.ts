@@ -2,6 +2,7 @@ import type { RecordType } from '@companion/core/model/records';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
+import { notify } from '@/lib/notify';
 import type { StoredRecord } from '@/services/contracts/records';
 
 /** Newest first. Sessions and reflections are the latest ones, until `useFullHistory` loads the rest. */
@@ -19,8 +20,13 @@ export function useRecord<T extends RecordType>(
 }
 
 /** Loads the older records, and says when all are there. */
-export function useFullHistory(): boolean {
+export function useFullHistory(needed = true): boolean {
   const { records } = useMember();
-  useEffect(() => void records.loadAll(), [records]);
+  useEffect(() => {
+    if (needed)
+      records
+        .loadAll()
+        .catch(() => notify('Some older records would not open. They have not been erased.'));
+  }, [records, needed]);
   return useSyncExternalStore(records.subscribe, () => records.isFullyLoaded());
 }

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { HistoryList } from '@/components/history/HistoryList';
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { Button } from '@/components/ui/Button';
+
+export default function HistoryRoute(): ReactElement {
+  return (
+    <StackScreen
+      title="History"
+      scrolls={false}
+      footer={
+        <Button icon="add" label="New reflection" onPress={() => router.navigate('/reflection')} />
+      }
+    >
+      <HistoryList />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { outcomeLabel, TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
+import { TOOL_IDS } from '@companion/core/model/records';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { madeAt, type HistoryEntry } from '@/hooks/history/useHistory';
+import { describeRatings, excerptOf } from '@/utils/describeRecord';
+import { recordTime } from '@/utils/formatTime';
+
+function describe(entry: HistoryEntry): { title: string; body: string; note: string } {
+  if (entry.type === 'reflection') {
+    const feelings = entry.feelings.join(', ');
+    const body = excerptOf(entry);
+    return { title: 'Reflection', body, note: feelings === body ? '' : feelings };
+  }
+  const tool = TOOL_IDS.find((id) => id === entry.toolId);
+  const minutes = Math.round(entry.durationSec / 60);
+  return {
+    title: `${URGE_LABELS[entry.urgeType]} urge`,
+    body: describeRatings(entry),
+    note: [
+      outcomeLabel(entry.urgeType, entry.outcome),
+      tool && TOOL_NAMES[tool],
+      entry.outcome && minutes > 0 && `${minutes} min`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}
+
+export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
+  const { title, body, note } = describe(entry);
+  const isReflection = entry.type === 'reflection';
+  const synced = entry.syncState === 'synced';
+  const footer = `${recordTime(madeAt(entry), entry.localHour)} · ${synced ? 'Synced' : 'Saved on this device'}`;
+  return (
+    <TouchableCard
+      label={[title, body, note, footer].filter(Boolean).join('. ')}
+      className="flex-row p-4"
+      onPress={() =>
+        router.navigate({
+          pathname: isReflection ? '/reflection' : '/past-session',
+          params: { id: entry.id },
+        })
+      }
+    >
+      <View
+        className={`h-10 w-10 items-center justify-center rounded-full ${isReflection ? 'bg-picked' : 'bg-calm'}`}
+      >
+        <Icon
+          name={isReflection ? 'leaf-outline' : 'water-outline'}
+          tone={isReflection ? 'onPicked' : 'onCalm'}
+          size={20}
+        />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="lead">{title}</Text>
+        <Text numberOfLines={3}>{body}</Text>
+        {note ? <Text tone="muted">{note}</Text> : null}
+        <Text variant="small" tone="muted">
+          {footer}
+        </Text>
+      </View>
+    </TouchableCard>
+  );
+}

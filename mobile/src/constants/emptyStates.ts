@@ -1,0 +1,1 @@
+export const NO_SESSIONS_YET = 'No sessions yet — tap I have an urge when you need it';
