@@ -13,10 +13,11 @@ test.beforeEach(({ page }) =>
   page.addInitScript(() => {
     const phone = (window.phone = { buzzes: 0, wakeLocks: 0 });
     navigator.vibrate = () => Boolean((phone.buzzes += 1));
-    navigator.wakeLock.request = async () => {
+    const request = async () => {
       phone.wakeLocks += 1;
-      return { release: () => (phone.wakeLocks -= 1) } as unknown as WakeLockSentinel;
+      return { release: () => (phone.wakeLocks -= 1) };
     };
+    Object.defineProperty(navigator, 'wakeLock', { value: { request } });
   }),
 );
 

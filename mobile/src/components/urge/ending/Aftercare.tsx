@@ -48,7 +48,9 @@ function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => vo
           ))}
         </View>
       </Card>
-      <Notice icon="medkit-outline" text={SAME_DAY_ADVICE} />
+      <Notice icon="medkit-outline" text={SAME_DAY_ADVICE}>
+        <TextButton label="Get medical help" onPress={openMedicalHelp} />
+      </Notice>
     </StackScreen>
   );
 }
