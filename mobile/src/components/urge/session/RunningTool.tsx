@@ -2,6 +2,7 @@ import { canExtend, EXTRA_MINUTES } from '@companion/core/rules/urge/session';
 import { useState, type ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/urge/useIsCramped';
 import { useOwnEvidence } from '@/hooks/urge/useOwnEvidence';
 
 import type { ToolProps } from '../tools/toolProps';
@@ -15,7 +16,9 @@ export function RunningTool({ onBack, ...tool }: ToolProps & { onBack: () => voi
   const { session, send } = tool;
   const [discreet, setDiscreet] = useState(false);
   const evidence = useOwnEvidence(session);
-  const reminder = evidence[session.variant % evidence.length];
+  // On a small phone only surfing has room for it. It is always under My plan.
+  const hasRoom = !useIsCramped() || session.toolId === 'urge-surfing';
+  const reminder = hasRoom && evidence[session.variant % evidence.length];
 
   if (discreet) return <Discreet session={session} onClose={() => setDiscreet(false)} />;
   return (
