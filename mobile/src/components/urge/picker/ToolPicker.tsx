@@ -34,7 +34,7 @@ export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
         <>
           <Text tone="muted" className="text-center">
             {picker.atLimit
-              ? 'You’ve had today’s free session. There is still help on the next page.'
+              ? 'You’ve had today’s free session'
               : `${TOOL_NAMES[toolId]}, ${plural(minutes, 'minute')}`}
           </Text>
           <Button label="Start" busy={picker.starting} onPress={picker.start} />

@@ -23,7 +23,12 @@ export function Control({ label, icon, main, ...props }: ControlProps): ReactEle
       >
         <Icon name={icon} tone={main ? 'onMain' : 'onCalm'} />
       </View>
-      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2} className="text-center text-[14px] leading-[20px]">
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={1.2}
+        className="text-center text-[14px] leading-[20px]"
+      >
         {label}
       </Text>
     </Touchable>
