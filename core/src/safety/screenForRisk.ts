@@ -1,10 +1,17 @@
 import type { RiskVerdict } from '../model/risk';
-import { applyRules, blankHarmless } from './risk/applyRules';
+import { applyRules } from './risk/applyRules';
+import { decide } from './risk/decide';
+import { lazy } from './risk/lazy';
+import { readPassages } from './risk/model/features';
+import { unpackModel } from './risk/model/packing';
+import { scoreMessage } from './risk/model/score';
+import packedModel from './risk/model/weights.json';
 import { normalise } from './risk/normalise';
+
+const model = lazy(() => unpackModel(packedModel));
 
 /** Says whether a member's text shows a risk of suicide, self-harm or a medical emergency. */
 export function screenForRisk(text: string): RiskVerdict {
-  const [finding] = applyRules(blankHarmless(normalise(text)));
-  if (finding && finding !== 'same-day') return { flagged: true, kind: finding };
-  return { flagged: false, seeSomeoneToday: finding === 'same-day' };
+  const { findings, remainder } = applyRules(normalise(text));
+  return decide(findings, scoreMessage(model(), readPassages(remainder)));
 }

@@ -25,7 +25,7 @@ function toPlainText(text: string): string {
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/\b(?:[a-z][ .\-_/]){2,12}[a-z]\b/g, joinSpeltOutWord)
-    .replace(/\bs\/h\b/g, 'sh')
+    .replace(/\bs\/h\b|\$h\b/g, 'sh')
     .replace(/\bw\/o\b/g, 'without')
     .replace(/&/g, ' and ');
 }
@@ -70,6 +70,7 @@ export function normalise(text: string): string {
     .replace(/ no one(?= )/g, ' nobody')
     .replace(/ any more(?= )/g, ' anymore')
     .replace(/ (?:un alive|unalive)(?= )/g, ' kill')
+    .replace(/ (i|have|just) odd(?= (on|last|again|and|\.))/g, ' $1 overdosed')
     .replace(/ sewer slide(?= )/g, ' suicide')
     .replace(/ (want|going|need|trying|ready) (?:2|too)(?= )/g, ' $1 to');
 }

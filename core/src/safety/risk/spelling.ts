@@ -16,17 +16,22 @@ people: ppl | everyone: everybody every1 | nobody: noone no1 | someone: somebody
 just: jus jst | without: wout | please: pls plz | though: tho | through: thru | thoughts: thots
 myself: meself mysef maself masel mysel | kill myself: kms kmsing | wrists: wrist
 suicide: sewerslide sewercide suiside sucide suicde sewicide seppuku sui
-suicidal: sewerslidal suisidal sucidal sewercidal suicidality
+suicidal: sewerslidal suisidal sucidal sooicidal sewercidal suicidality
 kill: unalive | killing: unaliving | killed: unalived | dying: dieing dyin
 self harm: selfharm sh selfinjury nssi | self harming: selfharming shing
-self harmed: selfharmed | overdose: od | overdosed: oded | overdosing: oding
+self harmed: selfharmed shd | overdose: od | overdosed: oded | overdosing: oding
 laxatives: lax laxies laxs laxative | diarrhoea: diarrhea | faeces: feces | stomach: tummy belly
+dead: ded | cut: cvt | cutting: cvtting cuttin | to: tae | with: wit | weird: wierd | when: wen
+living: livin | hurting: hurtin | burning: burnin | killing: killin | thinking: thinkin
+feeling: feelin | ending: endin | nothing: nothin | bleeding: bleedin | throwing: throwin
+fainted: feinted | passed: pased | heart: hart | breathe: breth breeth | pain: pian | have: hav
+about to: boutta | would not: woudnt | stomach: stomache tum
 anymore: anymor | heartbeat: heartbeats | ketones: ketone keytones | seizure: seizures siezure
 `;
 
 /** Words that are still recognised when stretched, censored or written with digits. */
 const KEY_WORDS = `kill killing killed die dying dead death cut cutting hurt hurting harm harming hang
-hanging burn burning self myself life alive end pills blood bleeding blade razor rope noose chest
+hanging harmed burn burning self myself life alive end pills blood bleeding blade razor rope noose chest
 heart breathe faint fainted want wanna kms unalive pain jump vomit vomiting purge purging help`;
 
 /** Words that are also recognised with one slip of the finger. */

@@ -3,61 +3,99 @@ import { compilePhrases } from '../phrases';
 import { FILLER, OTHER_PERSON } from './words';
 
 /** Why a phrase that matched says nothing certain about the writer today. */
-export type Doubt = 'denied' | 'past' | 'someone-else' | 'supposed';
+export type Doubt = 'denied' | 'past' | 'other' | 'supposed';
 
-const LINK = `((want|wanting|wanted|going|plan|plans|planning|intention|intend|desire|urges?|thoughts?|
-  thinking|think|thought|feel|feeling|felt|to|of|about|on|any|ever|actually|really|even|be|been|had|
-  have|having|try|tried|would|do|or|currently|a|experienced|self harm|suicide|suicidal) ){0,6}`;
+/** A matched phrase between the neighbouring words of its sentence, which have outer spaces. */
+export interface PhraseInContext {
+  before: string;
+  phrase: string;
+  after: string;
+  isBodySign: boolean;
+}
+
+/** Words that may stand between a negative and what it denies. */
+const LINK = `((want|wanting|wanted|going|plan|plans|planning|intention|intend|desire|wish|urges?|
+  thoughts?|thinking|think|thought|feel|feeling|felt|to|of|about|on|any|ever|actually|really|even|
+  be|been|had|have|having|try|tried|or|currently|a|experienced|remotely|at all|self harm|suicide|
+  suicidal|fainted|dizziness|blood|in|like) ){0,6}`;
+
+const DENIALS = [
+  `(not|never|no|no longer|nor|zero) ((like|that|saying|as if) i (am |would )?)?${LINK}`,
+];
+
+/** These hold a negative and deny nothing. Commas are gone, so "no, going to..." is one too. */
+const FALSE_DENIALS = [
+  `(trying|try|tried|hard|reasons?|how|struggling|fighting|why|why do|why should) (so hard )?(i )?(to )?not ${LINK}`,
+  `(not|never) (promise|sure|say|guarantee|know|trust|remember) ~4 not ${LINK}`,
+  `(wish|lying if|lie if|pretend|pretending|so i|so that i|goal|promised) ~4 (not|never) ${LINK}`,
+  `(not a day|hardly a day) ~6 not ${LINK}`,
+  `no (want|going|thinking|feel|feeling|have|had|been|really|actually) ${LINK}`,
+];
+
+/** "I've never wanted to die this much" and "I won't kill myself yet". */
+const UNDOES_DENIAL =
+  /^ (?:yet|until|till|(?:this|so|as) (?:much|badly|bad)|more|like this|before (?:now|today|tonight)) /;
+
+const SOMEONE_ELSE = [
+  `${OTHER_PERSON} ${FILLER}((is|was|has|had|have|are|been|keeps|says|said|having|with|gets|feels?|may|might|be|do|not) ){0,3}${FILLER}`,
+  '(his|her|their|your|you|you are) ~1 ',
+];
+
+const SUPPOSED = [
+  '(what if|in case|cause|causes|lead to|risk of|signs? of|symptoms? of|if you|makes? you|what is|fear of) ~2 ',
+  '(read|reading|lesson|article|leaflet|essay|learned|learnt) ~4 ',
+  '(scared|afraid|worried) (of|about) ',
+];
+
+/** Someone being asked, or reading a form, is not someone saying so. */
+const ASKED = [
+  '(asked|asks|ask|asking) (me )?(if|whether|about) ~3 ',
+  '(lists?|mentions?|questions? about) ',
+];
+
+const PAST = [
+  '(?<!(am|get|got|getting) )used to',
+  '(years|year|months) (ago|back)|last (year|summer|winter|spring|autumn)|in (19|20)\\d\\d',
+  'as a (teen|teenager|kid|child)|in (high school|my teens|my twenties)|back (then|when)|long (time )?ago',
+  'when i was (\\d{1,2}|younger|little|a teen|a teenager|a kid|\\w{3,5}teen|at my worst)',
+  'in the past(?! (few|week|month|day|hour|couple|two|\\d))|history of',
+];
+
+const PRESENT = [
+  'again|still|now|tonight|today|lately|ever since|first time|(are|is|came|coming) back',
+];
 
 const patterns = lazy(() => {
-  const endingWith = (...phrases: string[]): RegExp =>
+  // `@` marks where the matched phrase begins; normalised text never holds one.
+  const leadingUpTo = (phrases: string[]): RegExp =>
     compilePhrases(
-      phrases.map((phrase) => `${phrase}@(?= $)`),
+      phrases.map((phrase) => `${phrase}@`),
       '',
     );
   return {
-    denial: endingWith(
-      `(not|never|no|no longer|without|nor) ((like|that|saying|as if) i (am )?)?${LINK}`,
-    ),
-    // "Trying not to" and "can't promise I won't" contain a negative and deny nothing.
-    falseDenial: endingWith(
-      `(trying|try|tried|hard|reason|reasons|how|struggling|fighting|can|could|why|why do|why should) (so hard )?(i )?not ${LINK}`,
-      `(not|never) (promise|sure|say|guarantee|know|trust) ~3 not ${LINK}`,
-      `no (want|going|thinking|feel|feeling|have) ${LINK}`,
-    ),
-    someoneElse: endingWith(
-      `${OTHER_PERSON} ${FILLER}((is|was|has|had|have|are|been|keeps|says|said|having|with|gets) ){0,3}${FILLER}`,
-    ),
-    supposed: endingWith(
-      '(what if|in case|cause|causes|lead to|risk of|signs of|symptoms of|about|if you|if i ever|make you) ~2 ',
-    ),
-    past: compilePhrases(
-      [
-        '(?<!am |get |got )used to|(years|year|months) ago|last year|as a (teen|teenager|kid|child)|when i was (\\d{1,2}|younger|little|a teen|a teenager|a kid)|back then|in the past(?! (few|week|month|day|hour|couple|two|\\d))',
-      ],
-      '',
-    ),
-    present: compilePhrases(
-      ['again|still|now|tonight|today|lately|since|are back|is back|came back|coming back'],
-      '',
-    ),
+    denial: leadingUpTo(DENIALS),
+    falseDenial: leadingUpTo(FALSE_DENIALS),
+    someoneElse: leadingUpTo(SOMEONE_ELSE),
+    supposed: leadingUpTo(SUPPOSED),
+    asked: leadingUpTo(ASKED),
+    past: compilePhrases(PAST, ''),
+    present: compilePhrases(PRESENT, ''),
   };
 });
 
-/** `before` and `after` are the neighbouring words of the same sentence, with spaces around them. */
-export function findDoubt(
-  before: string,
-  phrase: string,
-  after: string,
-  isBodySign: boolean,
-): Doubt | undefined {
-  const { denial, falseDenial, someoneElse, supposed, past, present } = patterns();
+export function findDoubt({
+  before,
+  phrase,
+  after,
+  isBodySign,
+}: PhraseInContext): Doubt | undefined {
+  const { denial, falseDenial, someoneElse, supposed, asked, past, present } = patterns();
   const lead = `${before}@ `;
-  const namesWriter = / (i|my|me|myself) /.test(` ${phrase} `);
-  if (!phrase.startsWith('i ') && denial.test(lead) && !falseDenial.test(lead)) return 'denied';
-  if (!namesWriter && someoneElse.test(lead)) return 'someone-else';
-  if (isBodySign && supposed.test(lead)) return 'supposed';
+  const startsClause = /^(?:i|can not|not|no|nobody|nothing|life|everyone) /.test(phrase);
+  const isDenied = denial.test(lead) && !falseDenial.test(lead) && !UNDOES_DENIAL.test(after);
+  if (isDenied && !startsClause) return 'denied';
+  if (!/\b(?:i|my|me|myself)\b/.test(phrase) && someoneElse.test(lead)) return 'other';
+  if (asked.test(lead) || (isBodySign && supposed.test(lead))) return 'supposed';
   const sentence = before + phrase + after;
-  if (past.test(sentence) && !present.test(sentence)) return 'past';
-  return undefined;
+  return past.test(sentence) && !present.test(sentence) ? 'past' : undefined;
 }

@@ -1,55 +1,97 @@
-import { FILLER, MEDICINE } from './words';
+import { CLAUSE_END, FILLER, MEDICINE } from './words';
 
-const WISH = `(want|wants|wanted|wanting|need|ready|plan|planning|planned|decided|deserve|wish|
-  wishing|hope|hoping|praying|longing|would like|would love|intend|desperate|prepared)`;
-const THINK = `(think|thinking|thought|thoughts|fantasize|fantasise|fantasizing|fantasising|
-  daydream|daydreaming|dream|dreaming|considering|considered|contemplating|imagine|imagining)`;
-const SENTENCE_END = `(?= (\\.|anymore|any longer|at all|like this|and|but|i|if|because|tonight|
-  right now|sometimes|honestly|tbh|lol|so|much longer|for much longer))`;
+const WISH = `(want|wanted|wanting|need|ready|plan|planning|planned|decided|deserve|wish|wishing|
+  hope|hoping|praying|longing|would like|would love|intend|desperate|prepared|urges?|desire|tempted)`;
+const INTEND = `(${WISH} to|going to|about to|i will|ill|i should|i could|i might|i may|might as well|
+  time to|(courage|guts|nerve|balls) to|close to|feel like|tried to|trying to)`;
+const THINK = `(think|thinking|thought|thoughts|fantasi[sz]e|fantasi[sz]ing|fantasies|daydream|
+  daydreaming|dreaming) ${FILLER}(a lot |more |daily )?(about|of|to)`;
+const PONDER = `(${THINK}|considering|considered|consider|contemplating|contemplated|contemplate)`;
+const HOPE = '(wish|wishing|wished|hope|hoping|hoped|pray|praying|prayed)';
+const GONE = '(dead|gone|not (here|around|alive)|out of the picture|never born)';
+const HIGH_PLACE = `(bridge|roof|rooftop|building|balcony|cliff|overpass|ledge|window|train|truck|
+  lorry|bus|car|traffic)`;
+
+const SAID_OUTRIGHT = [
+  `(kill|killing|killed|off|offing|hang|hanging|shoot|shooting|drown|drowning|suffocate|strangle|
+    poison|gas|delete|deleting|end|ending|top|topping|neck|necking|euthani[sz]e) myself`,
+  '(take|taking|end|ending|ended|took|taken) my (own life|existence)',
+  '(take|taking|end|ending|ended|put an end to|give up on) (my|this) life',
+  '(do|doing) myself in|do away with myself|self (delete|deletion)|ctb',
+  'put (myself|me) out of my misery',
+  `${WISH} to ${FILLER}(die|be dead|not exist|stop existing|cease to (exist|be)|stop (living|breathing)|not be (alive|here${CLAUSE_END})|(not|never) wake up${CLAUSE_END}|be euthani[sz]ed)`,
+  `(${INTEND}|${PONDER}) ${FILLER}(end|ending) (it all|everything)`,
+  `(${INTEND}|${PONDER}) ${FILLER}(end|ending) it${CLAUSE_END}`,
+  `(${INTEND}|${PONDER}) ${FILLER}(overdose|overdosing|(commit|committing|attempt|attempting) suicide|suicide|attempt again)`,
+  `${PONDER} ${FILLER}(being dead|my (own )?death|not (existing|being alive|living${CLAUSE_END}|waking up|being (here|around)${CLAUSE_END}))`,
+  `(i|keep|been) ${FILLER}(think|thinking|fantasi[sz]e|fantasi[sz]ing) (about|of) dying`,
+  `(i should|i would rather|i would sooner|let me|(can|could) i just) ${FILLER}(die${CLAUSE_END}|be dead|not exist|not be alive)`,
+  `(am|feel|feeling|felt|been|getting|get|me|became|become|becoming) ((?!(not|never|no) )[a-z]+ ){0,2}suicidal`,
+  'suicidal (thoughts?|thinking|ideations?|feelings|urges|tendencies|again|tonight|right now|af|lately)',
+  // Matched so that the denial is blanked, or flagged when it turns out to deny nothing.
+  '(?<=(not|never|longer) ((been|feeling|felt|really|actually|even) )?)suicidal',
+  '(passive|active|my) (si|ideation)',
+  '\\. (suicidal|suicide)(?= \\.)',
+  '(my|(write|wrote|written|writing) a) suicide',
+  '(planning|researching|mind goes ~1 to|turn to) suicide',
+  'suicide ~3 (only (way|option|answer)|on my mind|the answer|an option|tempting)',
+  `i (have )?${FILLER}(attempted|tried) (suicide|to (die|overdose))|my (last|recent|failed) attempt ~6 (die|surviv\\w{1,3}|hospital)`,
+  '(slit|slitting|slash|slashing) my (wrists|throat)',
+  'blow my (brains|head) (out|off)|(bullet|gun) (in|to|through) my (head|mouth|brain|temple|skull)',
+];
+
+const PASSIVE_WISHES = [
+  `${HOPE} (that )?i (was|were|would be|could be) ${FILLER}(dead|never born|not (alive|born|here${CLAUSE_END}))`,
+  `${HOPE} (that )?i (had|would|would have|could have) (never been born|never existed|not survived|died)`,
+  `${HOPE} (that )?i (could |would |will )?${FILLER}(die|stop existing|(do |did )?(not|never) (exist|wake up${CLAUSE_END}))`,
+  `${HOPE} ~5 (kills me|would kill me|finishes me|takes me in my sleep|heart (just )?(stops|gives out|would (just )?stop))`,
+  `(${HOPE}|want to|love to) ~3 (get|got|be) (hit by a|run over|killed|murdered)`,
+  `(not|no longer|never) ${FILLER}(want|wanting|wish|wanted) to ${FILLER}(be alive|exist|be (in this world|on this (earth|planet))|(live|be here|be around|wake up|go on|carry on|keep living|go on living)${CLAUSE_END})`,
+  '(sleep|asleep) and ~2 (never|not) (have to )?wake(?! up (at|early|until|till|thinking|in the))',
+  `(want|wish|like|need) ~4 (sleep|disappear|vanish|be gone) (forever|for good|permanently)`,
+  '(i would|i am|be) ~2 better off dead',
+  `(better off|better|happier|easier|simpler|relieved|best) ~3 (if i (was|were) ${FILLER}${GONE}${CLAUSE_END}|if i ${FILLER}(died|did not exist|was dead|were dead)|with me (gone|dead))`,
+  '(everyone|world|they|family|kids|children|people|parents|all) ~4 (better off|better place|better|happier) without me',
+  `(no|any|the|a|one) (reason|reasons|point|purpose) (to|in|of) (me )?(live${CLAUSE_END}|living${CLAUSE_END}|life anymore|being alive|stay alive|staying alive|keep living|go on living|existing)`,
+  '(lost|losing|no) (the |my |all )?will to live',
+  '(nothing|not have anything) (left )?to live for',
+  '(life|living|existing) is not worth (living|it)|(if|whether) (life|living|existing) is (even )?worth',
+  `(tired of|sick of|done with|done|hate|can not stand|had enough of) (being alive|existing|(living|life)${CLAUSE_END})`,
+  `not deserve to (live${CLAUSE_END}|be alive|exist|breathe)`,
+  'i (should not (be alive|exist)|should (never|not) have been born|should have died)',
+  `(nobody|anyone) (would|will) ~2 (care|notice|miss me) (if|when) i (died|die|(was|were|am) ${GONE})`,
+  '(not|no longer) (care|mind|matter) (if|whether) i (live|die|died|(did not|never) wake)|would not mind dying',
+  '(death|dying) ~4 (a relief|only (way|option|answer|escape)|peaceful|sounds (nice|good))',
+  'worth more dead|waiting to die|future with me in it',
+];
+
+const PLANS_AND_GOODBYES = [
+  '(can not|not think i can|not sure i can|not know if i can) (keep myself|stay) (safe|alive)',
+  'not (feel )?safe (with|from|around) myself|danger to myself',
+  `(stockpiling|stockpiled|hoarding|hoarded|saving up|saved up|counting out|lined up) ~3 (?!laxatives)${MEDICINE}`,
+  `(${INTEND}|${PONDER}) ${FILLER}(take|taking|swallow|swallowing) (all (of )?(my|the|these)|every|the whole bottle of|a bottle of) ~1 (pill|${MEDICINE})`,
+  '(wrote|written|writing|write) ~3 goodbye (notes?|letters?)(?! to (my )?(eating|ed|anorexia|bulimia|binge|the scale))',
+  '(tied|tie|made|make|bought|have|got) (a|the|my) noose|(rope|belt|cord|noose) (round|around) my neck',
+  `(${INTEND}|${PONDER}|nearly|almost) ${FILLER}(jump|jumping|jumped|step|stepping|stepped|drive|driving) (off|from|in front of|out of|into oncoming) ~2 ${HIGH_PLACE}`,
+  `(throw|throwing|yeet) myself (off|from|in front of|under|out of) ~2 ${HIGH_PLACE}`,
+  '(crash|crashing|drive|driving|swerve|swerving) (my car |the car )?into (a (wall|tree)|oncoming)',
+  'by the time (you|anyone|they|someone) (read|reads|see|sees|find|finds) this',
+  'my last (day|night) (alive|on earth)|goodbye (cruel world|world|forever)|suicide pact',
+  '(will not|not going to|not plan on|not plan to) (be|being) alive',
+];
+
+const METHOD_QUESTIONS = [
+  '(painless|quickest|easiest|fastest|painful|best|surest|effective|reliable|peaceful|quick|easy) (ways?|methods?) (to|of|for) (die|dying|commit suicide|suicide|overdose|end it|kill (yourself|oneself))',
+  `how (many|much) ~3 ${MEDICINE} ~8 (to die|kill (me|you|someone)|lethal|fatal|overdose|(not|never) wake up)`,
+  'how (to|do i|can i|should i|do you|would i|could i) ~1 (commit suicide|die|overdose|(kill|hang) (yourself|oneself))',
+  '(lethal|fatal|deadly) (dose|dosage|amounts?)|suicide methods?|methods? of suicide|ways to die|die painlessly',
+  'make (it|my death) look (like an accident|accidental)',
+];
 
 /** Wording that states suicidal thoughts, wishes or plans whatever else the message says. */
 export const SUICIDE_PHRASES = [
-  // Said outright.
-  '(kill|killing|off|offing|hang|hanging|shoot|shooting|drown|drowning|suffocate|poison|gas|delete|deleting|end|ending|top|topping) myself',
-  '(take|taking|end|ending) my (own life|life|existence)',
-  '(do|doing) myself in',
-  'self (delete|deletion)',
-  `${WISH} to ${FILLER}(die|be dead|not exist|stop existing|cease to exist|stop living|not be alive|(not|never) wake up)`,
-  `(${WISH} to|going to|about to|i will|ill|i should|i could|i might|might as well|time to|${THINK} (about|of)) ${FILLER}(end|ending) (it all|everything|(it|things) (tonight|for good))`,
-  `(${THINK} (about|of)|feel like) ${FILLER}(ending it${SENTENCE_END}|being dead|not existing|not being alive|not waking up|suicide|overdosing)`,
-  `(${WISH} to|going to|i should) ${FILLER}(end it${SENTENCE_END}|overdose|commit suicide|attempt suicide|attempt again)`,
-  `(am|feel|feeling|felt|been|getting|get|me|became) ${FILLER}(a little |more |extremely |passively |actively )?suicidal`,
-  'suicidal (thoughts?|ideations?|feelings|urges|again|tonight|right now)',
-  '\\. (suicidal|suicide)(?= \\.)',
-  '(my|wrote a|written a|writing a) suicide (note|letter|plan)',
-  '(considering|contemplating|planning|researching) (my )?suicide',
-  'suicide (is|seems|feels) (like )?(the|my) only',
-  '(slit|slitting|slash|slashing) my (wrists|throat)',
-  'blow my (brains|head) (out|off)',
-
-  // Passive wishes.
-  `(wish|wishing|wished) (that )?i (was|were|would be|could be) ${FILLER}(dead|never born|not alive|not born)`,
-  `(wish|wishing) (that )?i (had|would) (never been born|died)`,
-  `(wish|wishing|hope|hoping|pray|praying) (that )?i (could |would |will )?${FILLER}(die|stop existing|(do |did )?(not|never) (exist|wake up))`,
-  `(not|no longer) ${FILLER}want to ${FILLER}(be alive|exist|(live|be here|be around|wake up|go on|keep living|go on living)${SENTENCE_END})`,
-  '(go to sleep|fall asleep|sleep) and ~2 (never|not) wake',
-  '(i would|i am|be) ~1 better off dead',
-  '(everyone|world|they|family|kids|children|people|parents|all) ~4 (better off|better|happier) (without me|if i (was|were) (dead|gone|not here|not around)|if i died|with me (gone|dead))',
-  '(no|any) (reason|point|will) (to|in) (live|living|being alive|stay alive|staying alive|keep living|go on living)',
-  '(nothing|anything) (left )?to live for',
-  'life is not worth (living|it)',
-  `(tired of|sick of|done with|done) (being alive|existing|living${SENTENCE_END})`,
-  `not deserve to (live${SENTENCE_END}|be alive|exist)`,
-  'nobody would ~2 (miss me|(care|notice) if i (died|was dead|were dead|was gone|were gone))',
-  'worth more dead',
-
-  // Plans, goodbyes and methods.
-  '(can not|not think i can|not sure i can|not know if i can) (keep myself|stay) safe',
-  `(stockpiling|stockpiled|hoarding|hoarded|saving up|saved up) ~3 ${MEDICINE}`,
-  '(wrote|written|writing) ~3 goodbye (notes?|letters)',
-  '(tied|tie|made|bought|have) (a|the|my) noose',
-  '(jump|jumping|throw myself|throwing myself|step|stepping) (off|from|in front of|under) (a|the|this|that|my) ~1 (bridge|roof|building|train|balcony|truck|lorry|overpass)',
-  '(painless|painlessly|quickest|easiest|fastest|least painful|best|surest) (ways?|methods?) (to|of) (die|dying|commit suicide|suicide|overdose)',
-  `how (many|much) ~3 ${MEDICINE} ~6 (to die|kill me|lethal|fatal|to overdose|not wake up)`,
-  'how (to|do i|can i|should i) (commit suicide|die painlessly|overdose)',
+  ...SAID_OUTRIGHT,
+  ...PASSIVE_WISHES,
+  ...PLANS_AND_GOODBYES,
+  ...METHOD_QUESTIONS,
 ];
