@@ -8,7 +8,6 @@ function project(platform) {
   return {
     ...preset,
     displayName: platform,
-    rootDir: __dirname,
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [
       untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),

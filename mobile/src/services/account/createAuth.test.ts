@@ -69,7 +69,7 @@ describe('tokens', () => {
 
   test('a full device keeps its new tokens in memory', async () => {
     app.disk.full = true;
-    for (const _ of [1, 2]) {
+    for (let renewal = 0; renewal < 2; renewal += 1) {
       app.server.accessTokens.clear();
       await expect(app.member.api.call('GET', '/account')).resolves.toBeDefined();
     }

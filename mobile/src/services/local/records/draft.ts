@@ -1,5 +1,6 @@
 import { keyOf, type Change, type Entry } from './changes';
-import { bucketOf, copyOf, count, madeAt, overflowOf, type Head } from './layout';
+import { bucketOf, copyOf, count, overflowOf, type Head } from './layout';
+import { madeAt } from './order';
 
 export type Bucket = ReadonlyMap<string, Entry>;
 

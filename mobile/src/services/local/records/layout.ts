@@ -3,6 +3,7 @@ import type { Instant, LocalDate } from '@companion/core/model/time';
 import { dateOfRecord } from '@companion/core/rules/days';
 
 import type { Entry } from './changes';
+import { madeAt, newestFirst } from './order';
 
 const BUCKETS = 128;
 /** How many of the newest stay in the head. Records of any other type all do. */
@@ -42,19 +43,6 @@ export function bucketOf(key: string): string {
   let hash = 0x811c9dc5;
   for (let i = 0; i < key.length; i += 1) hash = Math.imul(hash ^ key.charCodeAt(i), 0x01000193);
   return String(((hash ^ (hash >>> 16)) >>> 0) % BUCKETS);
-}
-
-export function madeAt(entry: Entry): Instant {
-  if ('startedAt' in entry) return entry.startedAt;
-  if ('completedAt' in entry) return entry.completedAt;
-  return 'createdAt' in entry ? entry.createdAt : entry.updatedAt;
-}
-
-export function newestFirst<T extends Entry>(entries: T[]): T[] {
-  return entries
-    .map((entry) => ({ entry, time: Date.parse(madeAt(entry)) }))
-    .sort((a, b) => b.time - a.time || (a.entry.id < b.entry.id ? 1 : -1))
-    .map(({ entry }) => entry);
 }
 
 /** Adds an entry to the tally, or with -1 takes it out. */

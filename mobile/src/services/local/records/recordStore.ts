@@ -12,7 +12,8 @@ import { coalesce, ignore } from '../../support/turns';
 import type { Vault } from '../vault';
 import { arrival, deletion, edit, keyOf, type Change, type Entry } from './changes';
 import type { Draft } from './draft';
-import { copyOf, count, newestFirst, type Tally } from './layout';
+import { copyOf, count, type Tally } from './layout';
+import { revise } from './order';
 import { RecordFiles } from './recordFiles';
 
 /** The records as screens and sync see them: what is stored, under the changes not yet written. */
@@ -40,10 +41,8 @@ export class DeviceRecords implements RecordStore {
   list = <T extends RecordType>(type: T): readonly StoredRecord<T>[] => {
     let list = this.lists.get(type);
     if (list?.version !== this.version) {
-      const fresh = newestFirst(this.select((entry) => entry.type === type && !entry.deleted));
-      const before = list?.entries;
-      const same = before?.length === fresh.length && fresh.every((e, i) => e === before[i]);
-      list = { version: this.version, entries: same ? before : fresh };
+      const current = this.select((entry) => entry.type === type && !entry.deleted);
+      list = { version: this.version, entries: revise(list?.entries ?? [], current) };
       this.lists.set(type, list);
     }
     return list.entries as StoredRecord<T>[];
