@@ -4,6 +4,7 @@ import { useContext, type ReactElement } from 'react';
 import { MemberContext } from '@/context/MemberContext';
 import { useExpiredSignIn } from '@/hooks/account/useExpiredSignIn';
 import { useStackOptions } from '@/hooks/ui/useStackOptions';
+import { useResumeAtLaunch } from '@/hooks/urge/useResumeAtLaunch';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -14,5 +15,6 @@ export default function MemberLayout(): ReactElement | null {
 
 function MemberStack(): ReactElement {
   useExpiredSignIn();
+  useResumeAtLaunch();
   return <Stack screenOptions={useStackOptions()} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 export type ScreenBodyProps = {
   children: ReactNode;
@@ -21,7 +21,12 @@ export function ScreenBody({
   return (
     <>
       {scrolls ? (
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" className="flex-1">
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+        >
           <View className="gap-4 p-5" style={{ marginBottom: footer ? 0 : bottomRoom }}>
             {children}
           </View>

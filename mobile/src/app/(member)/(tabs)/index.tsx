@@ -8,7 +8,7 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 export default function HomeRoute(): ReactElement {
   return (
     <TabScreen title="Hello">
-      <UrgeHero running={false} />
+      <UrgeHero />
       <StreakLine />
       <RecentCard />
     </TabScreen>
