@@ -1,4 +1,5 @@
 import { LIMITS } from '../model/limits';
+import { containsNumbers, NUMBERS_MESSAGE } from '../safety/numbersFilter';
 
 const MOODS = [
   'Quiet',
@@ -47,5 +48,6 @@ export function aliasProblem(alias: string): string | null {
     return 'Use letters, digits, spaces, dots, dashes or underscores';
   }
   if (/^deleted member$/i.test(alias)) return 'That name is kept for closed accounts';
+  if (containsNumbers(alias)) return NUMBERS_MESSAGE;
   return null;
 }
