@@ -25,7 +25,7 @@ const BY_KEY = {
     title: 'Practice Guideline for the Treatment of Patients With Eating Disorders',
     publishedIn: '4th ed',
     url: 'https://doi.org/10.1176/appi.ajp.23180001',
-    kind: 'Guideline',
+    kind: 'Guideline (the link is to a summary)',
   },
   'arnsten-2009': {
     authors: 'Arnsten AFT',
@@ -107,7 +107,7 @@ const BY_KEY = {
       'Cognitive behaviour therapy for eating disorders: a "transdiagnostic" theory and treatment',
     publishedIn: 'Behaviour Research and Therapy 41:509-528',
     url: 'https://www.cbte.co/what-is-cbte/transdiagnostic-view-eating-disorders/',
-    kind: 'Theory',
+    kind: 'Theory (the link is to a summary)',
   },
   'fairburn-2008': {
     authors: 'Fairburn CG',
@@ -115,7 +115,7 @@ const BY_KEY = {
     title: 'Cognitive Behavior Therapy and Eating Disorders',
     publishedIn: 'Guilford Press',
     url: 'https://legacy.lighthousearabia.com/resource/patient-handout-on-regular-eating/',
-    kind: 'Treatment manual',
+    kind: 'Treatment manual (the link is to one handout)',
   },
   'fairburn-2009': {
     authors: 'Fairburn CG, Cooper Z, Doll HA, et al.',
@@ -192,7 +192,6 @@ const BY_KEY = {
     title:
       'Revisiting the affect regulation model of binge eating: a meta-analysis of studies using ecological momentary assessment',
     publishedIn: 'Psychological Bulletin 137(4):660-681',
-    url: 'https://doi.org/10.1037/a0023660',
     kind: 'Review of daily-life studies',
   },
   'kalm-2005': {
@@ -262,7 +261,7 @@ const BY_KEY = {
     authors: 'National Institute for Health and Care Excellence',
     year: 2017,
     title: 'Eating disorders: recognition and treatment',
-    publishedIn: 'NG69',
+    publishedIn: 'NG69, updated 2020',
     url: 'https://www.nice.org.uk/guidance/ng69',
     kind: 'Guideline',
   },
@@ -427,5 +426,8 @@ const BY_KEY = {
 
 export type SourceKey = keyof typeof BY_KEY;
 
-/** `van-den-akker-2018` has no link on purpose: that review is framed around weight loss. */
+/**
+ * Two have no link on purpose: `van-den-akker-2018` is framed around weight loss, and
+ * `haedt-matt-2011` could be read as a reason to purge.
+ */
 export const SOURCES: Readonly<Record<SourceKey, Source>> = BY_KEY;

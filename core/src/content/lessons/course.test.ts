@@ -97,10 +97,11 @@ test('each free lesson speaks to all three patterns', () => {
   }
 });
 
-test('every source is cited, every citation resolves, and the weight-loss review has no link', () => {
+test('every source is cited, every citation resolves, and the two that could harm have no link', () => {
   const cited = new Set(LESSONS.flatMap((lesson) => lesson.sources));
   expect([...cited].sort()).toEqual(Object.keys(SOURCES).sort());
   expect(SOURCES['van-den-akker-2018'].url).toBeUndefined();
+  expect(SOURCES['haedt-matt-2011'].url).toBeUndefined();
 });
 
 test('no sentence of four words or more appears in two lessons', () => {

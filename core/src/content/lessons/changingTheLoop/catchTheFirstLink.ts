@@ -5,7 +5,7 @@ export const catchTheFirstLink: Lesson = {
   module: 'Changing the loop',
   order: 26,
   title: 'Catch the first link',
-  summary: 'A routine is often easiest to change before it has picked up speed.',
+  summary: 'A routine may be easiest to change before it has picked up speed.',
   freeTier: false,
   cards: [
     {
@@ -25,7 +25,7 @@ export const catchTheFirstLink: Lesson = {
       heading: 'A ball at the top of a hill',
       paragraphs: [
         'At the top of a hill, you can stop a ball with one finger. At the bottom it could knock you over. You are just as strong in both places.',
-        'Early links tend to be dull little acts with hardly any feeling in them. That makes them easy to miss, and easier to change. A very small hospital trial tried working on such cues with people who had anorexia. Their routines loosened more than with supportive therapy. We are borrowing the idea for other patterns too.',
+        'Early links tend to be dull little acts with hardly any feeling in them. That makes them easy to miss, and perhaps easier to change. A very small hospital trial tried working on such cues with people who had anorexia. Their routines loosened more than with supportive therapy. We are borrowing the idea for other patterns too.',
       ],
       picture: {
         kind: 'curves',

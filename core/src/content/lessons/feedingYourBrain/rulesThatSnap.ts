@@ -48,7 +48,7 @@ export const rulesThatSnap: Lesson = {
       heading: '“But I’m addicted to it”',
       paragraphs: [
         'A craving can feel just like an addiction. Yet the evidence for sugar addiction in people is slight. In animal studies, eating that looks like addiction depends on the food being given, taken away, then given again.',
-        'Animals aren’t people, but you may know that on-off pattern. A food that is forbidden can become more compelling. Going without meals seems to raise the risk of a binge as well.',
+        'Animals aren’t people, but you may know that on-off pattern. A food that is forbidden can become more compelling. In a study of teenage girls, fasting raised the risk of bingeing as well.',
       ],
       picture: {
         kind: 'loop',
@@ -109,5 +109,5 @@ export const rulesThatSnap: Lesson = {
   },
   sources: ['fairburn-2003', 'stice-2008', 'westwater-2016'],
   evidence:
-    'A central idea in therapy, with some support from a study of teenage girls. The sugar findings come largely from animals.',
+    'A central idea in therapy. The study of teenage girls was about fasting, not food rules. The sugar findings come largely from animals.',
 };

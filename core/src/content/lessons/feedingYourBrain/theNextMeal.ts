@@ -117,5 +117,6 @@ export const theNextMeal: Lesson = {
     ],
   },
   sources: ['fairburn-2008', 'fairburn-2003', 'meed-2022'],
-  evidence: 'Standard advice in CBT-E, taken from its manual and the theory behind it.',
+  evidence:
+    'Standard advice in CBT-E, based on a handout from its manual and the theory behind it. The warning signs draw on medical guidance.',
 };

@@ -12,7 +12,7 @@ export const theUnderfedBrain: Lesson = {
       heading: 'Minnesota, long ago',
       paragraphs: [
         'In a study in Minnesota, a group of healthy men once agreed to be underfed for months, so that doctors could learn how to help starving people.',
-        'The men changed. Food took over their thoughts. Their mood sank, and they drew away from other people.',
+        'It was a small study, but the men changed. Food took over their thoughts. Their mood sank, and they drew away from other people.',
         'Remember that they had been well when they walked in. What had changed was how much they were given to eat.',
       ],
       picture: {
@@ -60,7 +60,7 @@ export const theUnderfedBrain: Lesson = {
       heading: 'A question to ask first',
       paragraphs: [
         'Next time your head is full of food, hold off on asking what’s wrong with you. Ask, “When did I last eat, and was it enough?” If you aren’t sure, have a meal or snack.',
-        'If you have had very little for two days or more, speak to a doctor today about eating again safely. Go on eating what you can until then.',
+        'If you have had very little for two days or more, speak to a doctor today about eating again safely. If it has been more than four days, go to hospital today. Go on eating what you can until then.',
       ],
       picture: {
         kind: 'scene',
@@ -78,7 +78,7 @@ export const theUnderfedBrain: Lesson = {
       {
         text: 'They love food too much',
         explanation:
-          'It can look that way from inside. The men were ordinary eaters until they were underfed.',
+          'It can look that way from inside. The men were healthy until they were underfed.',
       },
       {
         text: 'They need better ways to distract themselves',

@@ -68,6 +68,7 @@ export const whenBodySignalsGoQuiet: Lesson = {
         ],
         alt: 'Four tiles show ways that hunger might appear: foggy, snappy, food on your mind, or nothing at all.',
       },
+      offersHelp: true,
     },
   ],
   check: {
@@ -96,7 +97,7 @@ export const whenBodySignalsGoQuiet: Lesson = {
     prompt:
       'Have your next meal or snack at its planned time. Then note one thing you noticed, even if it was nothing much.',
   },
-  sources: ['martin-2019', 'fairburn-2008'],
+  sources: ['martin-2019', 'fairburn-2008', 'meed-2022'],
   evidence:
     'Many studies find the link, but they can’t say which comes first. Eating by plan is a standard part of therapy.',
 };

@@ -5,7 +5,7 @@ export const theFeelingBefore: Lesson = {
   module: 'Feelings and thoughts',
   order: 21,
   title: 'The feeling before',
-  summary: 'An episode often has a run-up, and the early part is the easiest to work with.',
+  summary: 'An episode often has a run-up, and the early part may be easier to work with.',
   freeTier: false,
   cards: [
     {

@@ -105,5 +105,5 @@ export const thoughtsThatBounceBack: Lesson = {
   },
   sources: ['wang-2020'],
   evidence:
-    'The rebound shows up across many lab studies. They were not trials of eating disorder treatment, and the phrase is our own suggestion.',
+    'The rebound shows up across many lab studies. They were not trials of eating disorder treatment, and offering this phrase is our suggestion.',
 };

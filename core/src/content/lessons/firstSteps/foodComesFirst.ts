@@ -65,7 +65,7 @@ export const foodComesFirst: Lesson = {
     {
       heading: 'Two times to involve a doctor',
       paragraphs: [
-        'Have you eaten very little for two days or more, had nothing for about a day, or lost weight fast? Get medical advice today about eating again safely. Keep eating what you can in the meantime. A sudden big increase needs a doctor’s care.',
+        'Have you eaten very little for two days or more, had nothing for about a day, or lost weight fast? Get medical advice today about eating again safely. After more than four days of little or no food, go to hospital today. Keep eating what you can in the meantime. A sudden big increase needs a doctor’s care.',
         'If you have diabetes, follow your diabetes team’s plan. Treat a low blood sugar at once. Never try to wait it out like an urge.',
       ],
       picture: {

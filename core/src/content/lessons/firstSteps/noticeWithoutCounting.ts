@@ -27,7 +27,7 @@ export const noticeWithoutCounting: Lesson = {
     {
       heading: 'Why we leave the numbers out',
       paragraphs: [
-        'In one small study, women at university described what diet and fitness apps had done to them. They spoke of getting fixed on numbers and growing more rigid. It happened even when they were using the apps to try to recover.',
+        'In one small study, women at university described using diet and fitness apps. They spoke of getting fixed on numbers and growing more rigid. It happened even when they were using the apps to try to recover.',
         'So this app never asks what you weigh or how much you ate. If you miss the counting at first, that makes sense. It may have felt like the thing that kept you safe.',
       ],
       picture: {
@@ -106,5 +106,5 @@ export const noticeWithoutCounting: Lesson = {
   },
   sources: ['fairburn-2003', 'eikey-2021'],
   evidence:
-    'Based on therapy theory and one small study of personal accounts. It shows how counting can harm, but not how often.',
+    'Based on therapy theory and one small study of personal accounts. It suggests how counting can harm, but not how often.',
 };

@@ -58,7 +58,7 @@ export const youDeserveHelpNow: Lesson = {
       heading: 'If you aren’t heard',
       paragraphs: [
         'Some people get brushed off the first time. It hurts, and it doesn’t mean you were wrong to go. Ask for another doctor, or ring an eating disorder helpline and plan the next try together.',
-        'Some things shouldn’t wait for a booking. Get seen today if you are dizzy when you stand, can barely eat or drink, or are purging more and more. For fainting or chest pain, call your emergency number.',
+        'Some things shouldn’t wait for a booking. Get seen today if you are dizzy when you stand, can barely eat or drink, or are purging more and more. If you faint, have chest pain or can’t drink at all, call your emergency number.',
       ],
       picture: {
         kind: 'fork',
@@ -110,5 +110,6 @@ export const youDeserveHelpNow: Lesson = {
     ],
   },
   sources: ['nice-ng69', 'apa-2023', 'fairburn-2009', 'meed-2022'],
-  evidence: 'National guidelines, and one randomised trial of therapy given by trained therapists.',
+  evidence:
+    'National guidelines, seen in part or in summary, and one randomised trial of therapy given by therapists.',
 };

@@ -5,7 +5,7 @@ export const aSlipIsOneEvent: Lesson = {
   module: 'Keeping going',
   order: 36,
   title: 'A slip is one event',
-  summary: 'What you tell yourself afterwards can decide how far a slip goes.',
+  summary: 'What you tell yourself afterwards can shape how far a slip goes.',
   freeTier: false,
   cards: [
     {
@@ -35,7 +35,7 @@ export const aSlipIsOneEvent: Lesson = {
       heading: 'The second blow',
       paragraphs: [
         'A slip hurts once when it happens, and again when you pass a verdict on it.',
-        'People who treat alcohol problems noticed this long ago. When someone treats a slip as total defeat, more slips tend to follow. We found no study of that in bingeing, but you may know it from the inside.',
+        'People who treat alcohol problems have a theory about this. Treating one slip as total defeat invites more. We found no study of that in bingeing, but you may know it from the inside.',
         'Listen for the words that stretch one event across your whole life. Always. Never. Back to square one.',
       ],
       picture: {

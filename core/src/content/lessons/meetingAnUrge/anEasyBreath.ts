@@ -12,8 +12,8 @@ export const anEasyBreath: Lesson = {
       heading: 'An honest sales pitch',
       paragraphs: [
         'You may have been told that the right breath will switch off panic. Here is what the trials found.',
-        'Across a number of them, breathing exercises brought stress down by a modest amount. Then a large trial compared slow breathing with breathing at an ordinary pace. The slow kind did no better.',
-        'So there seems to be no magic rhythm, which means you can’t get the rhythm wrong. Some people find it steadying to sit and follow something simple. You might be one of them.',
+        'Across a number of them, breathing exercises brought stress down by a modest amount. Then a large trial compared slow breathing with breathing at an ordinary pace. The slow kind did no better. None of this research was about eating urges.',
+        'So there seems to be no magic rhythm, and any gentle pace will do. Some people find it steadying to sit and follow something simple. You might be one of them.',
       ],
       picture: {
         kind: 'scene',
@@ -26,7 +26,7 @@ export const anEasyBreath: Lesson = {
     {
       heading: 'Smaller than you think',
       paragraphs: [
-        'Sit down and lean back. Breathe in gently, for about four seconds. Let it out for about six, as if cooling a cup of tea. If that feels like a stretch, go quicker.',
+        'Sit down and lean back. Breathe in gently, for about four seconds. Let it out for about six, as if cooling a cup of tea. If that feels like a stretch, shorten both a little.',
         'There is no holding, and no need to fill your lungs. Someone sitting next to you might not even notice.',
         'Say you’re at the table with dinner in front of you and your shoulders up by your ears. Two minutes of this can lead you to the first bite. Then begin, whether or not you feel calmer.',
         'You will lose count, and that’s fine. Pick it up at the next breath out. It is worth trying once on a quiet day, so that it feels familiar on a loud one.',
@@ -41,7 +41,7 @@ export const anEasyBreath: Lesson = {
       heading: 'If breathing makes it worse',
       paragraphs: [
         'For some people, noticing the breath or the belly is upsetting. Stop if you feel dizzy, tingly or more panicky.',
-        'Turn your attention outward, with your eyes open. Find three blue things. Press your feet into the floor. Listen for the furthest sound you can hear. This is called grounding, and it is just as good a choice.',
+        'Turn your attention outward, with your eyes open. Find three blue things. Press your feet into the floor. Listen for the furthest sound you can hear. This is called grounding, and you can always choose it instead.',
         'Breathing is never the answer to chest pain, a racing or uneven heartbeat, fainting or fighting for breath. Those need your emergency number.',
       ],
       picture: {

@@ -68,7 +68,7 @@ export const eatingWithTheFear: Lesson = {
       heading: 'If you couldn’t',
       paragraphs: [
         'Then the fear was very big today, and you need more people on your side. Tell someone, and try again with whatever food feels most possible.',
-        'If you have had nothing for about a day, or very little for two, please get medical advice today.',
+        'If you have had nothing for about a day, or very little for two, please get medical advice today. Past four days, that means going to hospital.',
       ],
       picture: {
         kind: 'scene',

@@ -5,13 +5,13 @@ export const makingAGap: Lesson = {
   module: 'Meeting an urge',
   order: 18,
   title: 'Making a gap',
-  summary: 'Something absorbing can soften an urge to binge or purge.',
+  summary: 'Something absorbing may soften an urge to binge or purge.',
   freeTier: false,
   cards: [
     {
       heading: 'Three minutes of falling blocks',
       paragraphs: [
-        'Researchers once asked a small group of students to play Tetris when a craving struck in daily life. After three minutes, their cravings were weaker.',
+        'Researchers once asked a small group of students to play Tetris when a craving struck in daily life. After three minutes, their cravings were somewhat weaker.',
         'The cravings didn’t vanish, and these were everyday ones. Still, it is a useful thing to know. Attention has only so much room, and you have some say in what takes it up.',
       ],
       picture: {
@@ -98,5 +98,6 @@ export const makingAGap: Lesson = {
     ],
   },
   sources: ['skorka-brown-2015', 'larimer-1999'],
-  evidence: 'One small trial of everyday cravings in students, plus ideas from alcohol treatment.',
+  evidence:
+    'One small trial of everyday cravings in students, plus ideas from alcohol treatment. Neither was about urges to binge or purge.',
 };

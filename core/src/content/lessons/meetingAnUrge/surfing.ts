@@ -44,7 +44,7 @@ export const surfing: Lesson = {
       heading: '“It didn’t work. I still want to.”',
       paragraphs: [
         'Imagine Ros, who surfs for ten minutes and finds the urge as strong as when she began. She feels cheated.',
-        'But look at those ten minutes. She had a fierce urge for all of them and didn’t act on it. When smokers learned this skill, they smoked less even though their urges were no lower.',
+        'But look at those ten minutes. She had a fierce urge for all of them and didn’t act on it. In one short trial, smokers who learned this skill smoked less, even though their urges were no lower.',
         'Mindfulness courses have also eased bingeing in trials, though the gain had faded by follow-up. So treat it as one tool among several.',
       ],
       picture: {

@@ -5,7 +5,7 @@ export const aBrainThatPredicts: Lesson = {
   module: 'Why urges arise',
   order: 13,
   title: 'A brain that predicts',
-  summary: 'Your brain learns most when things turn out differently from what it expected.',
+  summary: 'Your brain can learn when things turn out differently from what it expected.',
   freeTier: false,
   cards: [
     {
@@ -24,7 +24,7 @@ export const aBrainThatPredicts: Lesson = {
     {
       heading: 'Surprise is the teacher',
       paragraphs: [
-        'In studies mostly of animals, dopamine cells signal the gap between the reward that was expected and the one that came. That gap drives learning.',
+        'In studies mostly of animals, dopamine cells signal the gap between the reward that was expected and the one that came. That gap is thought to drive learning.',
         'People who treat anxiety use a related idea. They think a fear changes when you expect something awful, go ahead, and find that it turns out differently.',
       ],
       picture: {

@@ -5,7 +5,7 @@ export const whenRestrictionRunsItself: Lesson = {
   module: 'Why urges arise',
   order: 14,
   title: 'When restriction runs itself',
-  summary: 'Eating less can carry on by habit, long after you have decided to stop.',
+  summary: 'Eating less may carry on partly by habit, long after you have decided to stop.',
   freeTier: false,
   cards: [
     {
@@ -16,7 +16,7 @@ export const whenRestrictionRunsItself: Lesson = {
       ],
       picture: {
         kind: 'chain',
-        steps: ['Food is offered', '”No, thanks”', 'Then the thought'],
+        steps: ['Food is offered', '“No, thanks”', 'Then the thought'],
         highlight: 1,
         alt: 'Food is offered, “no, thanks” comes out, and only then does thinking catch up.',
       },

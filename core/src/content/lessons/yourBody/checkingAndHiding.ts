@@ -5,7 +5,7 @@ export const checkingAndHiding: Lesson = {
   module: 'Your body',
   order: 33,
   title: 'Checking and hiding',
-  summary: 'Two opposite habits that both keep your mind on your body.',
+  summary: 'Two opposite habits that can both keep your mind on your body.',
   freeTier: false,
   cards: [
     {
@@ -25,7 +25,7 @@ export const checkingAndHiding: Lesson = {
     {
       heading: 'What the research shows',
       paragraphs: [
-        'When studies are pooled, checking your body and avoiding it are both strongly linked with eating disorder symptoms. The link is about as strong for one as for the other. Plenty of people do both.',
+        'When studies are pooled, checking your body and avoiding it are both strongly linked with eating disorder symptoms. The link is about as strong for one as for the other. You might do some of each.',
         'Those studies can’t say what causes what. But you can look at your own results. Think of the last time you checked. Did it settle the question? How long was it before you needed to check again?',
       ],
       picture: {

@@ -11,7 +11,7 @@ export const whatPurgingCosts: Lesson = {
     {
       heading: 'No telling-off here',
       paragraphs: [
-        'If you purge, you may already be frightened, and you have probably been hard on yourself. This lesson gives the facts a good doctor would give. It has no details of methods.',
+        'If you purge, you may already be frightened, and you have probably been hard on yourself. This lesson gives the main facts, and a doctor can tell you how they apply to you. It has no details of methods.',
         'Read it when you feel fairly steady. You can stop at any card and come back.',
       ],
       picture: {
@@ -25,7 +25,7 @@ export const whatPurgingCosts: Lesson = {
       heading: 'The part you can’t see',
       paragraphs: [
         'Your heart relies on salts in your blood to keep its rhythm. One of them is potassium. Purging can lower it, and that can upset the heartbeat in dangerous ways.',
-        'This happens at any size. Most of the people it affects are not underweight, and you can be at risk while you look and feel well. Some of the harm from purging heals once it stops, and some may not. That is a reason to get checked soon.',
+        'This can happen at any size. Most of the people it affects are not underweight, and you can be at risk while you look and feel well. Some of the harm from purging heals once it stops, and some may not. That is a reason to get checked soon.',
       ],
       picture: {
         kind: 'chain',
@@ -43,7 +43,7 @@ export const whatPurgingCosts: Lesson = {
     {
       heading: 'It doesn’t keep its promise',
       paragraphs: [
-        'Purging offers to cancel what you ate. It does not undo eating, and no form of it is safe. In one very small lab study, laxatives made barely any difference to what the body took in from food.',
+        'Purging offers to cancel what you ate. It does not undo eating, and no form of it is safe. In one very small lab study, laxatives made barely any difference to the energy the body took in from food.',
         'The promise does harm of its own. Say you feel a binge starting and think, “I can fix it afterwards.” Now there is less reason to stop. Later you are drained and ashamed, and the next urge finds you that way.',
       ],
       picture: {
@@ -76,17 +76,17 @@ export const whatPurgingCosts: Lesson = {
       heading: 'What to do, and when',
       paragraphs: [
         'If you purge at all, book a health check. You could say, “I’ve been purging. Could you check my blood and my heart?”',
-        'Get seen today if it is happening several times a day or getting worse. The same goes for cramps, tingling or new weakness.',
-        'Call your emergency number for fainting, chest pain, or a racing, uneven or very slow heartbeat. Call for blood in vomit, black stools, or if you have taken a large amount of any pills or laxatives.',
+        'Get seen today if it is frequent or getting worse. If you have been purging and get muscle cramps, tingling or new weakness, or nearly faint, treat it as an emergency.',
+        'Call your emergency number for fainting, chest pain, or a racing, uneven or very slow heartbeat. Call for severe neck pain after vomiting, blood in vomit, or black or bloody stools. Call if you have taken a large amount of any pills or laxatives.',
       ],
       picture: {
         kind: 'tiles',
         tiles: [
           { label: 'Book soon', line: 'Any purging, even now and then.' },
-          { label: 'Today', line: 'Purging more, cramps, tingling, new weakness or new swelling.' },
+          { label: 'Today', line: 'Purging often or more and more, or new swelling.' },
           {
             label: 'Emergency',
-            line: 'Fainting, chest pain, an odd heartbeat, blood, or any overdose.',
+            line: 'Fainting, chest pain, an odd heartbeat, cramps, weakness, blood, or any overdose.',
           },
         ],
         alt: 'Three levels of care to tap: book soon, today and emergency.',

@@ -25,7 +25,7 @@ export const whenYourBodyNeedsADoctor: Lesson = {
       paragraphs: [
         'Call if you faint, have a seizure, are newly confused or are hard to wake. Call for chest pain, trouble breathing, or a racing, uneven or very slow heartbeat.',
         'Call for blood in vomit, or vomit like coffee grounds. Call for black or bloody stools, or a very painful or hard, swollen belly.',
-        'Call if you are too weak to stand, can’t drink, are barely passing urine, or are very cold and drowsy. Call after any overdose, or if you can’t keep yourself safe.',
+        'Call if you are too weak to stand, can’t drink, are barely passing urine, or are very cold and drowsy. Call after any overdose, or if you plan to end your life or can’t stay safe.',
         'Don’t drive. Get someone to stay with you. Tell the crew about your eating and anything you’ve taken.',
       ],
       picture: {
@@ -39,7 +39,7 @@ export const whenYourBodyNeedsADoctor: Lesson = {
     {
       heading: 'Get seen today',
       paragraphs: [
-        'Ring a doctor or nurse line if you are dizzy on standing, or have cramps, tingling, new weakness or new swelling. Ring if you are losing weight fast or purging more and more.',
+        'Ring a doctor or nurse line for dizziness on standing, new swelling, fast weight loss or purging more and more. Ring if you nearly faint or have cramps, tingling or new weakness. After purging, those are an emergency.',
         'Ring too if you restrict or purge and are pregnant, under 18, or have heart or kidney disease. For self-harm or thoughts of suicide, call a crisis line now as well.',
         'If you can’t reach anyone, go to the emergency department.',
       ],
@@ -55,7 +55,7 @@ export const whenYourBodyNeedsADoctor: Lesson = {
       heading: 'If you have barely been eating',
       paragraphs: [
         'No food for about a day, or very little for two, needs medical advice today. If it has gone on for more than four days, go to hospital today.',
-        'Eating a lot very suddenly after that can cause dangerous shifts in the body’s fluids and salts. Doctors know how to make it safe. Don’t stop eating while you wait. If you get breathless, confused or very weak in the days after eating again, or your heart races, it is an emergency.',
+        'Eating a lot very suddenly after that can cause dangerous shifts in the body’s fluids and salts. Doctors can make it safer. Don’t stop eating while you wait. If you get breathless, confused or very weak in the days after eating again, or your heart races, it is an emergency.',
       ],
       picture: {
         kind: 'chain',
