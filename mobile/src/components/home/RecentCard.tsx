@@ -1,5 +1,4 @@
 import { dateOfRecord } from '@companion/core/rules/days';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { NO_SESSIONS_YET } from '@/constants/emptyStates';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useReflectionDrafts } from '@/hooks/reflection/useReflectionDrafts';
 import { useToday } from '@/hooks/ui/useClock';
+import { openScreen } from '@/lib/navigation';
 import { excerptOf } from '@/utils/describeRecord';
 import { dayName } from '@/utils/formatTime';
 
@@ -23,7 +23,7 @@ function LastReflection(): ReactElement | null {
     <Touchable
       role="button"
       label={`${caption}. ${excerptOf(last)}`}
-      onPress={() => router.navigate({ pathname: '/reflection', params: { id: last.id } })}
+      onPress={() => openScreen({ pathname: '/reflection', params: { id: last.id } })}
       className="gap-1 rounded-field bg-picked p-4"
     >
       <Text variant="small" tone="muted">
@@ -47,15 +47,15 @@ export function RecentCard(): ReactElement {
           icon="time-outline"
           label="History"
           detail={hasSessions ? undefined : NO_SESSIONS_YET}
-          onPress={() => router.navigate('/history')}
+          onPress={() => openScreen('/history')}
         />
         <ListRow
           icon="leaf-outline"
           label={draft ? 'Finish your reflection' : 'New reflection'}
           detail={draft ? 'What you wrote is kept' : undefined}
-          onPress={() => router.navigate({ pathname: '/reflection', params: draft?.target })}
+          onPress={() => openScreen({ pathname: '/reflection', params: draft?.target })}
         />
-        <ListRow icon="map-outline" label="My plan" onPress={() => router.navigate('/plan')} />
+        <ListRow icon="map-outline" label="My plan" onPress={() => openScreen('/plan')} />
       </View>
     </Card>
   );

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { Shoreline } from '@/components/illustrations/Shoreline';
 import { Button } from '@/components/ui/Button';
 import { Heading, Text } from '@/components/ui/Text';
-import { useDeferredNavigation } from '@/hooks/ui/useDeferredNavigation';
 import { useRunningSession } from '@/hooks/urge/useRunningSession';
+import { openScreen } from '@/lib/navigation';
 
 export function UrgeHero(): ReactElement {
   const running = useRunningSession() !== null;
-  const open = useDeferredNavigation(running ? '/urge/session' : '/urge');
   return (
     <View className="gap-4 overflow-hidden rounded-hero bg-hero p-5 pb-7">
       <View className="absolute inset-x-0 bottom-0">
@@ -25,7 +24,11 @@ export function UrgeHero(): ReactElement {
             : 'We can get through the next few minutes together.'}
         </Text>
       </View>
-      <Button large label={running ? 'Back to your session' : 'I have an urge'} onPress={open} />
+      <Button
+        large
+        label={running ? 'Back to your session' : 'I have an urge'}
+        onPress={() => openScreen(running ? '/urge/session' : '/urge')}
+      />
     </View>
   );
 }

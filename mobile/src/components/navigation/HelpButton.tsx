@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { openScreen } from '@/lib/navigation';
 
 /** Sits on navy chrome, in the same corner of every screen. */
 export function HelpButton(): ReactElement {
@@ -11,7 +11,7 @@ export function HelpButton(): ReactElement {
     <Touchable
       role="button"
       label="Get help now"
-      onPress={() => router.navigate('/help')}
+      onPress={() => openScreen('/help')}
       className="flex-row items-center gap-1 rounded-full bg-chrome-well px-3"
     >
       <Icon name="help-buoy-outline" tone="onChrome" size={20} />

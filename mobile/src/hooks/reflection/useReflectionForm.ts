@@ -12,6 +12,7 @@ import { useState } from 'react';
 
 import { useRecordWriter } from '@/hooks/records/useRecordWriter';
 import { useRiskScreen } from '@/hooks/safety/useRiskScreen';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import type { StoredRecord } from '@/services/contracts/records';
 
 import { useReflectionDrafts, type ReflectionTarget } from './useReflectionDrafts';
@@ -45,6 +46,7 @@ export function useReflectionForm(
   const [saved, setSaved] = useState<ReflectionAnswers | null>(null);
 
   async function save(): Promise<void> {
+    await afterNextFrame();
     if (draft) screen(wordsOf(answers));
     const found = reflectionProblem(answers);
     setProblem(found);

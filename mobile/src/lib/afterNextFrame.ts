@@ -1,0 +1,4 @@
+/** Resolves once a press has been drawn, so that slow work after it never delays the answer. */
+export function afterNextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
