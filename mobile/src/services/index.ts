@@ -2,12 +2,16 @@ import { getCalendars } from 'expo-localization';
 
 import { createAuth } from './account/createAuth';
 import type { Api } from './contracts/api';
+import type { Member } from './contracts/auth';
+import type { Conversation } from './contracts/coach';
 import type { DeviceValues } from './contracts/deviceValues';
 import { watchConnectivity } from './local/connectivity';
 import { newId } from './local/random';
 import { createSharedValues } from './local/sharedValues';
 import { createLocalBilling } from './local/stand-ins/localBilling';
 import { thisDevice as device } from './local/thisDevice';
+import { createConversation } from './remote/coachConversation';
+import { createCoachLink } from './remote/coachLink';
 import { serverUrl } from './remote/serverUrl';
 import { createTransport } from './remote/transport';
 
@@ -30,4 +34,6 @@ export const services = {
   /** Not tied to an account. Loaded by `auth.start`, and usable even when storage is not. */
   sharedValues: sharedValues as DeviceValues,
   billingFor: createLocalBilling,
+  coachFor: (member: Member): Conversation =>
+    createConversation(member, createCoachLink(serverUrl, member.tokens, connectivity), newId),
 };

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Turn } from '@/services/contracts/coach';
+
+import { Bubble } from './Bubble';
+
+const PROBLEMS = {
+  failed: 'Failed: no reply came.',
+  offline: 'Not sent: no connection.',
+  'too-long': 'Not sent: too long. Your words are still in the box below.',
+  'too-fast': 'Not sent: wait a moment first.',
+};
+
+type TurnViewProps = {
+  turn: Turn;
+  /** The crisis card, between the message and its reply. */
+  card: ReactNode;
+  /** Says so when the built-in coach answered in the model's place. */
+  modelExpected: boolean;
+  onRetry: () => void;
+  onReport: () => void;
+};
+
+export function TurnView({
+  turn,
+  card,
+  modelExpected,
+  onRetry,
+  onReport,
+}: TurnViewProps): ReactElement {
+  const { text, reply, unanswered } = turn;
+  return (
+    <View className="gap-3">
+      <Bubble mine text={text} />
+      {unanswered && unanswered !== 'waiting' && (
+        <View className="-mt-2 flex-row flex-wrap items-center justify-end gap-x-3">
+          <Text role="alert" variant="small" tone="problem">
+            {PROBLEMS[unanswered]}
+          </Text>
+          {unanswered !== 'too-long' && (
+            <TextButton label="Retry" icon="refresh" onPress={onRetry} />
+          )}
+        </View>
+      )}
+      {card}
+      {reply && (
+        <View className="flex-row items-end">
+          <Bubble text={reply.text} />
+          <Touchable
+            role="button"
+            label="Report this reply"
+            onPress={onReport}
+            className="items-center justify-center"
+          >
+            <Icon name="flag-outline" tone="muted" size={16} />
+          </Touchable>
+        </View>
+      )}
+      {modelExpected && reply?.answeredBy === 'built-in' && (
+        <Text variant="small" tone="muted" className="-mt-2">
+          A scripted reply from the built-in coach
+        </Text>
+      )}
+    </View>
+  );
+}
