@@ -4,6 +4,7 @@ import { StartupError } from '../utils/startupError';
 import { Settings, type Environment } from './settings';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+const COACH_TEST_MODES = ['silent-first', 'delayed'] as const;
 const SECRET_MIN_LENGTH = 32;
 const SECRET_MIN_VARIETY = 10;
 
@@ -19,6 +20,7 @@ export interface Config {
   mailFrom: string;
   signingSecret?: string;
   model?: { url: string; name?: string; key?: string };
+  coachTestMode?: (typeof COACH_TEST_MODES)[number];
   trustedProxies: number;
   accessTokenSec: number;
   requestsPerMinute: number;
@@ -46,6 +48,7 @@ export function readConfig(environment: Environment, root: string): Config {
     model: modelUrl
       ? { url: modelUrl, name: settings.text('MODEL_NAME'), key: settings.text('MODEL_KEY') }
       : undefined,
+    coachTestMode: settings.choice('COACH_TEST_MODE', COACH_TEST_MODES),
     trustedProxies: settings.integer('TRUST_PROXY', 0, 0, 10),
     accessTokenSec: settings.integer('ACCESS_TOKEN_SECONDS', 900, 1, 86_400),
     requestsPerMinute: settings.integer('REQUESTS_PER_MINUTE', 30_000, 1, 1e9),
@@ -61,9 +64,11 @@ function refuseUnsafeProduction({
   databaseUrl,
   smtpUrl,
   model,
+  coachTestMode,
   signingSecret = '',
   settings,
 }: Config): void {
+  if (coachTestMode) throw new StartupError('COACH_TEST_MODE must be unset in production.');
   const strongSecret =
     signingSecret.length >= SECRET_MIN_LENGTH && new Set(signingSecret).size >= SECRET_MIN_VARIETY;
   const missing = [

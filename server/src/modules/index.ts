@@ -2,7 +2,9 @@ import { accountModule } from './account/account.module';
 import type { AreaModule } from './area';
 import { authModule } from './auth/auth.module';
 import { billingModule } from './billing/billing.module';
+import { coachModule } from './coach/coach.module';
 import { healthModule } from './health/health.module';
+import { learnModule } from './learn/learn.module';
 import { recordsModule } from './records/records.module';
 import { throttleModule } from './throttle/throttle.module';
 import { usageModule } from './usage/usage.module';
@@ -12,7 +14,9 @@ export const AREA_MODULES: readonly AreaModule[] = [
   accountModule,
   authModule,
   billingModule,
+  coachModule,
   healthModule,
+  learnModule,
   recordsModule,
   throttleModule,
   usageModule,

@@ -6,7 +6,7 @@ import { serverForSuite } from '../../testing/testServer';
 import { AREA_MODULES } from '..';
 
 /** Tables that hold nothing of an account's. Any other must lead to `users` by a foreign key. */
-const UNLINKED_TABLES = ['migrations', 'sign_in_codes', 'throttles'];
+const UNLINKED_TABLES = ['lessons', 'migrations', 'sign_in_codes', 'throttles'];
 
 let erasureFails = false;
 const fragileModule = {
