@@ -20,7 +20,6 @@ const REASONS = {
   coach:
     'You have used today’s free coach messages. What you typed is kept, and there are more after midnight.',
   lesson: 'This lesson comes with a subscription. The first three are free.',
-  community: 'Posting and commenting come with a subscription. Reading is free.',
 };
 
 export default function PaywallRoute(): ReactElement {

@@ -11,7 +11,6 @@ const TABS: readonly { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Home', icon: 'home-outline' },
   { route: 'coach', label: 'Coach', icon: 'chatbubble-ellipses-outline' },
   { route: 'learn', label: 'Learn', icon: 'book-outline' },
-  { route: 'community', label: 'Community', icon: 'people-outline' },
 ];
 
 export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -20,35 +19,33 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
   return (
     <View
       role="tablist"
-      className="absolute w-[92%] max-w-[380px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2"
+      className="absolute w-[92%] max-w-[300px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2"
       style={{ bottom: insets.bottom + 10 }}
     >
-      {TABS.filter(({ route }) => state.routeNames.includes(route)).map(
-        ({ route, label, icon }) => {
-          const active = route === current;
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              label={label}
-              aria-selected={active}
-              onPress={() => navigation.navigate(route)}
-              className={`flex-row items-center justify-center gap-1.5 rounded-full ${active ? 'bg-on-chrome px-3.5' : 'bg-chrome-well'}`}
-            >
-              <Icon name={icon} tone={active ? 'onMain' : 'onChrome'} />
-              {active && (
-                <Text
-                  tone="onMain"
-                  maxFontSizeMultiplier={1.1}
-                  className="text-[16px] leading-[20px]"
-                >
-                  {label}
-                </Text>
-              )}
-            </Touchable>
-          );
-        },
-      )}
+      {TABS.map(({ route, label, icon }) => {
+        const active = route === current;
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            label={label}
+            aria-selected={active}
+            onPress={() => navigation.navigate(route)}
+            className={`flex-row items-center justify-center gap-1.5 rounded-full ${active ? 'bg-on-chrome px-3.5' : 'bg-chrome-well'}`}
+          >
+            <Icon name={icon} tone={active ? 'onMain' : 'onChrome'} />
+            {active && (
+              <Text
+                tone="onMain"
+                maxFontSizeMultiplier={1.1}
+                className="text-[16px] leading-[20px]"
+              >
+                {label}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

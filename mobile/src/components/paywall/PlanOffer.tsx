@@ -15,7 +15,6 @@ const BENEFITS = [
   'Urge tools as often as you need',
   'The coach with no daily limit',
   'Every lesson',
-  'Posting in the community',
 ];
 
 export function PlanOffer({ onUnlocked }: { onUnlocked: () => void }): ReactElement {
