@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import { DAY_MS } from '@companion/core/model/time';
 
 import { readConfig } from '../../config/config';
+import { says, startMockModel } from '../../services/model/testing/mockModelServer';
 import { atOnce } from '../../testing/apiClient';
+import { POSTGRES_URL } from '../../testing/storage';
 import { serverForSuite, startTestServer } from '../../testing/testServer';
 import { FLOOD } from './reply.service';
 import { connect, openSocket } from './testing/socketClient';
@@ -148,5 +150,35 @@ test('silent-first ignores the first attempt, and production refuses it', async 
     });
   } finally {
     await silent.stop();
+  }
+});
+
+test('a risk that only the model finds is answered with no allowance left', async () => {
+  const verdicts = ['none', 'none', 'none', 'none', 'none', 'suicide', 'none'];
+  const model = await startMockModel({ risk_verdict: verdicts.map((risk) => says({ risk })) });
+  const withModel = await startTestServer({ env: { MODEL_URL: model.url } });
+  try {
+    chat = await connect(await withModel.signIn());
+    expect(chat.ready.coach).toBe('model');
+    await spend(5);
+    expect(await chat.say(CALM)).toMatchObject({ riskKind: 'suicide', remaining: 0 });
+    expect((await chat.say(CALM)).code).toBe('limit_reached');
+  } finally {
+    await withModel.stop();
+    await model.close();
+  }
+});
+
+(POSTGRES_URL ? test : test.skip)('two instances share one allowance', async () => {
+  const other = await startTestServer({ storage: server.storage, clock: server.clock });
+  try {
+    const chats = await atOnce(4, (index) => connect(index % 2 ? member : member.at(other)));
+    await atOnce(4, (index) => chats[index].say(CALM, { id: 'a' }));
+    expect((await history()).remaining).toBe(4);
+    const frames = await atOnce(20, (index) => chats[index % 4].say(CALM));
+    expect(frames.filter(({ code }) => code === 'limit_reached')).toHaveLength(16);
+    expect((await history()).exchanges).toHaveLength(5);
+  } finally {
+    await other.stop();
   }
 });
