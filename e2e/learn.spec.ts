@@ -13,7 +13,8 @@ function lessonWhere(matches: (lesson: Lesson) => boolean): Lesson {
 }
 
 const numbered = (order: number): Lesson => lessonWhere((lesson) => lesson.order === order);
-const openTab = (page: Page, name: string): Promise<void> => page.getByRole('tab', { name }).click();
+const openTab = (page: Page, name: string): Promise<void> =>
+  page.getByRole('tab', { name }).click();
 const row = (page: Page, { order, title }: Lesson, state = ''): Locator =>
   button(page, `${order}. ${title}${state && `. ${state}`}`);
 
@@ -118,8 +119,14 @@ test.describe('on a touch screen', () => {
     await turn(page, 2);
     await button(page, 'Back one card').click();
     const screen = await context.newCDPSession(page);
-    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 300, y: 400 }] });
-    await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 100, y: 405 }] });
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: 300, y: 400 }],
+    });
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: 100, y: 405 }],
+    });
     await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(shown(page, `3 of ${cards.length + 2}`)).toBeVisible();
     await button(page, 'Back').click();

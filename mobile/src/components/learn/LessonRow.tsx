@@ -8,7 +8,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOpenLesson } from '@/hooks/learn/useOpenLesson';
 import { classNames } from '@/lib/classNames';
 
-export function LessonRow({ lesson, completed }: { lesson: Lesson; completed: boolean }): ReactElement {
+export function LessonRow({
+  lesson,
+  completed,
+}: {
+  lesson: Lesson;
+  completed: boolean;
+}): ReactElement {
   const { locked, open } = useOpenLesson(lesson);
   return (
     <Touchable

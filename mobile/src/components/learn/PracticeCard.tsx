@@ -36,7 +36,13 @@ export function PracticeCard({ lesson: { id, practice } }: { lesson: Lesson }): 
 }
 
 /** The form stays after a line is added, since it may be showing crisis help for those words. */
-function PlanLine({ lessonId, practice }: { lessonId: string; practice: PlanPractice }): ReactElement {
+function PlanLine({
+  lessonId,
+  practice,
+}: {
+  lessonId: string;
+  practice: PlanPractice;
+}): ReactElement {
   const [added, setAdded] = useState(false);
   return (
     <>

@@ -31,7 +31,12 @@ function Citation({ source }: { source: Source }): ReactElement {
   return (
     <View className="gap-1 border-t border-line pt-3">
       {url ? (
-        <Touchable role="link" label={title} className="justify-center" onPress={() => openWebsite(url)}>
+        <Touchable
+          role="link"
+          label={title}
+          className="justify-center"
+          onPress={() => openWebsite(url)}
+        >
           <Text tone="link" className="underline">
             {title}
           </Text>
