@@ -13,7 +13,7 @@ export function Bubble({ text, mine }: BubbleProps): ReactElement {
       className={classNames(
         'max-w-[78%] rounded-bubble px-3.5 py-2.5',
         mine
-          ? 'self-end rounded-br-[4px] bg-picked'
+          ? 'self-end rounded-br-[4px] border border-picked-edge bg-picked'
           : 'self-start rounded-bl-[4px] border border-card-edge bg-card',
       )}
     >
