@@ -2,6 +2,7 @@ import type { LessonCard } from '@companion/core/model/lesson';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LessonPicture } from '@/components/illustrations/LessonPicture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading, Text } from '@/components/ui/Text';
@@ -14,6 +15,7 @@ export function CardPage({ card, title }: { card: LessonCard; title?: string }):
     <Page>
       {title ? <Heading variant="title">{title}</Heading> : null}
       <Card>
+        <LessonPicture picture={card.picture} />
         <Heading>{card.heading}</Heading>
         {card.paragraphs.map((paragraph) => (
           <Text key={paragraph}>{paragraph}</Text>
