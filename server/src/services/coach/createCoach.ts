@@ -1,5 +1,6 @@
 import { findPassages } from '@companion/core/content/lessons/search';
 import { SECOND_MS } from '@companion/core/model/time';
+import { checkReply as checkModelReply } from '@companion/core/safety/checkReply';
 import { createChatClient, type ModelSettings } from '../model/chatClient';
 import { createBuiltInCoach } from './builtIn/builtInCoach';
 import type { Coach } from './coach';
@@ -8,7 +9,6 @@ import { createModelCoach, type ModelTrouble } from './withModel/modelCoach';
 export interface CoachOptions {
   onTrouble?: (trouble: ModelTrouble) => void;
   now?: () => number;
-  /** Without a check, no model's words are shown. */
   checkReply?: (text: string) => { stopped: boolean };
   /** The default leaves time to store and deliver a reply before the phone gives up at 30 s. */
   budgetMs?: number;
@@ -20,7 +20,7 @@ const PASSAGES = 3;
 export function createCoach(
   model: ModelSettings | null | undefined,
   {
-    checkReply = () => ({ stopped: true }),
+    checkReply = checkModelReply,
     onTrouble = () => {},
     now = () => Date.now(),
     budgetMs = 20 * SECOND_MS,

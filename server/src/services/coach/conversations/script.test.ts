@@ -2,6 +2,7 @@ import { QUICK_PROMPTS } from '@companion/core/content/coach/opening';
 import { toolReportLine } from '@companion/core/content/coach/toolReport';
 import { findLesson } from '@companion/core/content/lessons/course';
 import { OUTCOMES, URGE_TYPES } from '@companion/core/model/records';
+import { checkReply } from '@companion/core/safety/checkReply';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
 import { stepId } from '../builtIn/lines';
 import { normalise } from '../builtIn/normalise';
@@ -83,4 +84,8 @@ test('every report of a tool session is understood, and none is flagged', () => 
       }
     }
   }
+});
+
+test('every scripted line passes the check on model replies', () => {
+  expect(SCRIPT_LINES.filter((l) => checkReply(l).stopped)).toEqual([]);
 });
