@@ -37,7 +37,7 @@ function Chooser({ choices, hint, arrange }: ChooserProps): ReactElement {
       }}
       className={classNames(
         'grow justify-center rounded-2xl border-2 px-1.5 py-3',
-        index === chosen ? 'border-picked-edge bg-picked' : 'border-outline bg-card',
+        index === chosen ? 'border-picked-edge bg-picked' : 'border-sea bg-calm',
       )}
     >
       <Label>{choice.label}</Label>
@@ -98,7 +98,7 @@ export function Tiles({ tiles }: TilesPicture): ReactElement {
 const BRANCHES = ['M160 0C160 44 78 20 78 64', 'M160 0C160 44 242 20 242 64'];
 
 export function Fork({ from, branches }: ForkPicture): ReactElement {
-  const { calm, leaf } = useTheme();
+  const { seaLight, leaf } = useTheme();
   return (
     <Chooser
       choices={branches}
@@ -107,7 +107,7 @@ export function Fork({ from, branches }: ForkPicture): ReactElement {
         <>
           <Pebble className="w-3/5 self-center">{from}</Pebble>
           <Canvas height={60}>
-            <Path d={BRANCHES.join('')} stroke={calm} strokeWidth={16} />
+            <Path d={BRANCHES.join('')} stroke={seaLight} strokeWidth={16} />
             {chosen !== undefined && <Path d={BRANCHES[chosen]} stroke={leaf} strokeWidth={8} />}
           </Canvas>
           <TwoAcross buttons={buttons} />

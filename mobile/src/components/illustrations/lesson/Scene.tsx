@@ -22,12 +22,12 @@ const SETTINGS: Record<
   Backdrop,
   { sky: ColourRole; tint: Wash; ground: string[]; land: ColourRole }
 > = {
-  dawn: { sky: 'calm', tint: ['glow', 0.4], ground: HILLS, land: 'leafLight' },
+  dawn: { sky: 'warm', tint: ['glow', 0.3], ground: HILLS, land: 'leafLight' },
   day: { sky: 'calm', tint: ['seaLight', 0.3], ground: HILLS, land: 'leafLight' },
-  dusk: { sky: 'seaDeep', tint: ['glow', 0.25], ground: HILLS, land: 'hero' },
+  dusk: { sky: 'hero', tint: ['glow', 0.3], ground: HILLS, land: 'hero' },
   night: { sky: 'chrome', tint: ['hero', 0.9], ground: HILLS, land: 'scrim' },
-  shore: { sky: 'calm', tint: ['glow', 0.1], ground: WATER, land: 'seaLight' },
-  room: { sky: 'calm', tint: ['glow', 0.15], ground: FLOOR, land: 'seaLight' },
+  shore: { sky: 'calm', tint: ['seaLight', 0.1], ground: WATER, land: 'seaLight' },
+  room: { sky: 'picked', tint: ['calm', 0.3], ground: FLOOR, land: 'seaLight' },
 };
 
 const IN_SKY: readonly Motif[] = ['moon', 'sun', 'cloud', 'rain'];

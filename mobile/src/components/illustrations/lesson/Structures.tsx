@@ -18,14 +18,17 @@ export function Compare({ sides }: ComparePicture): ReactElement {
   return (
     <View className="flex-row gap-2">
       {sides.map(({ label, phrases }) => (
-        <View key={label} className="flex-1 gap-1.5 rounded-2xl bg-calm p-1.5">
+        <View
+          key={label}
+          className="flex-1 gap-1.5 rounded-2xl border border-sea-light bg-calm p-1.5"
+        >
           <View className="min-h-12 justify-center">
             <Text tone="onCalm" className="text-center">
               {label}
             </Text>
           </View>
           {phrases.map((phrase) => (
-            <View key={phrase} className="min-h-14 grow justify-center rounded-xl bg-card p-1">
+            <View key={phrase} className="min-h-14 grow justify-center rounded-xl bg-sheet p-1">
               <Label>{phrase}</Label>
             </View>
           ))}
@@ -48,10 +51,21 @@ export function Supports({ roof, pillars }: SupportsPicture): ReactElement {
           <Text className="text-center">{roof}</Text>
         </View>
       </View>
-      <View className="flex-row justify-around gap-1.5 px-1">
-        {pillars.map((pillar) => (
-          <View key={pillar} className="min-h-28 max-w-[40%] shrink justify-center bg-calm px-1.5">
-            <Label>{pillar}</Label>
+      <View
+        className={classNames('flex-row px-[11%]', alone ? 'justify-center' : 'justify-between')}
+      >
+        {/* Plaques hang at two heights, so that each can be wider than its pillar. */}
+        {pillars.map((pillar, index) => (
+          <View
+            key={pillar}
+            className={classNames(
+              'w-[13%] items-center bg-sea-light',
+              alone ? 'py-10' : index % 2 === 0 ? 'pb-20 pt-3' : 'justify-end pb-3 pt-20',
+            )}
+          >
+            <View className="w-[320%] rounded-xl border border-sea bg-card py-1.5">
+              <Label>{pillar}</Label>
+            </View>
           </View>
         ))}
       </View>

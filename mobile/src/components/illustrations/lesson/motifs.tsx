@@ -84,8 +84,7 @@ const STROKES: Record<Motif, readonly Stroke[]> = {
     ['onChrome', disc(1, -40, 3)],
   ],
   window: [
-    ['hero', box(-35, -92, 70, 80)],
-    ['glow', disc(17, -73, 8)],
+    ['calm', box(-35, -92, 70, 80)],
     ['leaf', 'M-35-14V-30Q-10-44 35-26V-14z'],
     ['sea', box(-35, -92, 70, 80) + 'M0-92V-12M-35-52H35M-43-10H43', 5],
   ],

@@ -6,7 +6,11 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { classNames } from '@/lib/classNames';
 
-const FILLS = { calm: 'bg-calm', green: 'bg-my-bubble', accent: 'border border-warm-edge bg-warm' };
+const FILLS = {
+  calm: 'border border-sea-light bg-calm',
+  green: 'border border-leaf-light bg-my-bubble',
+  accent: 'border border-warm-edge bg-warm',
+};
 
 /** Labels are ordinary text in ordinary layout, so they wrap and grow instead of clipping. */
 export function Label({
