@@ -106,7 +106,7 @@ export interface DayPicture {
   rows: readonly DayRow[];
 }
 
-/** Three to five labels joined by arrows in reading order; past three they take a second row. */
+/** Three to five labels joined by arrows, going down like stairs. */
 export interface ChainPicture {
   kind: 'chain';
   steps: readonly string[];
@@ -114,7 +114,7 @@ export interface ChainPicture {
   highlight?: number;
 }
 
-/** Interactive. A path from the left splits in two; tapping a branch lights it and shows its line. */
+/** Interactive. A path from the top splits in two; tapping a branch lights it and shows its line. */
 export interface ForkPicture {
   kind: 'fork';
   from: string;

@@ -7,7 +7,7 @@ import { says, startMockModel } from '../../services/model/testing/mockModelServ
 import { atOnce } from '../../testing/apiClient';
 import { POSTGRES_URL } from '../../testing/storage';
 import { serverForSuite, startTestServer } from '../../testing/testServer';
-import { FLOOD } from './reply.service';
+import { FLAGGED_FLOOD, FLOOD } from './reply.service';
 import { connect, openSocket } from './testing/socketClient';
 
 const CALM = 'I feel like bingeing';
@@ -86,6 +86,10 @@ test('a subscriber pages through history, and meets only the flood limit', async
   await atOnce(FLOOD.limit - 32, () => server.context.throttle.spend(FLOOD, member.user.id));
   expect((await chat.say(CALM)).code).toBe('rate_limited');
   expect((await chat.say(RISKY)).flaggedRisk).toBe(true);
+  await atOnce(FLAGGED_FLOOD.limit - 1, () =>
+    server.context.throttle.spend(FLAGGED_FLOOD, member.user.id),
+  );
+  expect(await chat.say(RISKY)).toMatchObject({ type: 'error', code: 'rate_limited' });
 });
 
 test('a report keeps the reply alone, outlives clearing and goes with the account', async () => {

@@ -19,6 +19,8 @@ import type { Rate } from '../throttle/throttle.service';
 import type { Exchange, ExchangeRepository } from './exchange.repository';
 
 export const FLOOD: Rate = { name: 'coach messages', limit: 120, windowMs: MINUTE_MS };
+/** Counted apart, so that ordinary messages can never use up the way to a crisis reply. */
+export const FLAGGED_FLOOD: Rate = { ...FLOOD, name: 'flagged coach messages' };
 
 interface Sender {
   user: User;
@@ -93,7 +95,8 @@ export class ReplyService {
     const kind: RiskKind | null = verdict.flagged
       ? verdict.kind
       : riskInAnswer(text, remembered, now);
-    if (!kind) await this.admit(user.id, text);
+    if (kind) await this.context.throttle.spend(FLAGGED_FLOOD, user.id);
+    else await this.admit(user.id, text);
     const { risk, memory, ...reply } = kind
       ? crisisReply(kind, remembered, now)
       : await this.coach.answer({

@@ -81,7 +81,7 @@ export const FEELINGS: readonly Situation[] = [
         say: 'Try describing what happened with no insults in it, as a camera would see it. "I had a hard evening" is a fact. "I\'m a bad person" is shame talking, and you needn\'t take its word.',
       },
       {
-        say: "Shame shrinks when it's met by someone who doesn't flinch. Is there one person you could tell a small part of this? Reading the community may also show you how many people know this feeling.",
+        say: "Shame shrinks when it's met by someone who doesn't flinch. Is there one person you could tell a small part of this?",
       },
     ],
   },
@@ -132,7 +132,7 @@ export const FEELINGS: readonly Situation[] = [
             means: ['no'],
             cues: ['no one|no friends|asleep|bother'],
             next: {
-              say: "I'm sorry. That's hard, and it says nothing about your worth. The community here is full of people who know this feeling, and you can just read. If you'd like a voice, the lines under Get help now are for lonely times too.",
+              say: "I'm sorry. That's hard, and it says nothing about your worth. Many people know this feeling. If you'd like a voice, the lines under Get help now are for lonely times too.",
               action: CRISIS_HELP,
             },
           },
