@@ -24,10 +24,8 @@ export class UserRepository {
     await this.database.repository(UserEntity).update({ id }, change);
   }
 
-  async setRole(authSubject: string, role: Role): Promise<boolean> {
-    const { affected } = await this.database
-      .repository(UserEntity)
-      .update({ authSubject }, { role });
+  async setRole(account: { id: string } | { authSubject: string }, role: Role): Promise<boolean> {
+    const { affected } = await this.database.repository(UserEntity).update(account, { role });
     return affected === 1;
   }
 
