@@ -38,6 +38,8 @@ export async function openDatabase(
       keepAlive: true,
       keepAliveInitialDelayMillis: POOL_WAIT_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      // An instance that vanishes mid-transaction would keep a member's rows locked.
+      idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     },
   });
   // The embedded database has no autovacuum.

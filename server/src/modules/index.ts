@@ -8,6 +8,7 @@ import { healthModule } from './health/health.module';
 import { learnModule } from './learn/learn.module';
 import { moderationModule } from './moderation/moderation.module';
 import { operatorModule } from './operator/operator.module';
+import { lineageModule } from './lineage/lineage.module';
 import { recordsModule } from './records/records.module';
 import { throttleModule } from './throttle/throttle.module';
 import { usageModule } from './usage/usage.module';
@@ -23,6 +24,7 @@ export const AREA_MODULES: readonly AreaModule[] = [
   learnModule,
   moderationModule,
   operatorModule,
+  lineageModule,
   recordsModule,
   throttleModule,
   usageModule,

@@ -23,11 +23,14 @@ export class SignInRepository {
     return user;
   }
 
-  /** Moves to the generation after `used`, if that is the newest or the one before. Gives the user's id. */
+  /**
+   * Moves to the generation after `used`, if that is the newest, the one before, or one that a
+   * restore from backup has lost. Gives the user's id.
+   */
   async rotate(id: string, used: number, now: Date, expiresAt: Date): Promise<string | undefined> {
     const [row] = await this.database.query<{ userId: string }>(
       `UPDATE sign_ins SET generation = $2::integer + 1, expires_at = $4
-       WHERE id = $1 AND generation IN ($2, $2 + 1) AND expires_at > $3
+       WHERE id = $1 AND generation <= $2 + 1 AND expires_at > $3
        RETURNING user_id AS "userId"`,
       [id, used, now, expiresAt],
     );
