@@ -1,7 +1,10 @@
 import path from 'node:path';
 
+import type { ServiceInfo } from '@companion/core/model/service';
+
 import { StartupError } from '../utils/startupError';
 import { Settings, type Environment } from './settings';
+import { readStoresConfig, type StoresConfig } from './stores';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 const COACH_TEST_MODES = ['silent-first', 'delayed'] as const;
@@ -26,6 +29,8 @@ export interface Config {
   requestsPerMinute: number;
   signInCallsPerNetwork: number;
   logLevel: string;
+  stores: StoresConfig;
+  links: ServiceInfo['links'];
   /** For an area to read settings of its own. */
   settings: Settings;
 }
@@ -54,6 +59,12 @@ export function readConfig(environment: Environment, root: string): Config {
     requestsPerMinute: settings.integer('REQUESTS_PER_MINUTE', 30_000, 1, 1e9),
     signInCallsPerNetwork: settings.integer('SIGN_IN_CALLS_PER_NETWORK', 3000, 1, 1e9),
     logLevel: settings.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
+    stores: readStoresConfig(settings, root),
+    links: {
+      contact: settings.url('CONTACT_URL', ['https', 'http', 'mailto']) ?? null,
+      terms: settings.url('TERMS_URL', ['https', 'http']) ?? null,
+      privacy: settings.url('PRIVACY_URL', ['https', 'http']) ?? null,
+    },
     settings,
   };
   if (config.production) refuseUnsafeProduction(config);
@@ -69,6 +80,9 @@ function refuseUnsafeProduction({
   settings,
 }: Config): void {
   if (coachTestMode) throw new StartupError('COACH_TEST_MODE must be unset in production.');
+  if (settings.text('STORES_TEST_URL')) {
+    throw new StartupError('STORES_TEST_URL must be unset in production.');
+  }
   const strongSecret =
     signingSecret.length >= SECRET_MIN_LENGTH && new Set(signingSecret).size >= SECRET_MIN_VARIETY;
   const missing = [

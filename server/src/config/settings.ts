@@ -10,6 +10,23 @@ export class Settings {
     return this.environment[name]?.trim() || undefined;
   }
 
+  list(name: string): string[] {
+    return [...new Set(this.text(name)?.match(/[^\s,]+/g))];
+  }
+
+  /** Settings that only work together: all of them, or undefined if none is set. */
+  group<Name extends string>(...names: Name[]): Record<Name, string> | undefined {
+    const missing = names.filter((name) => this.text(name) === undefined);
+    const given = names.find((name) => !missing.includes(name));
+    if (given === undefined) return undefined;
+    if (missing.length > 0) {
+      throw new StartupError(
+        `${given} also needs ${new Intl.ListFormat('en-GB').format(missing)}.`,
+      );
+    }
+    return Object.fromEntries(names.map((name) => [name, this.text(name)])) as Record<Name, string>;
+  }
+
   integer(name: string, fallback: number, min: number, max: number): number {
     const text = this.text(name);
     if (text === undefined) return fallback;
@@ -21,7 +38,9 @@ export class Settings {
     const text = this.text(name);
     if (text === undefined) return undefined;
     if (URL.canParse(text) && schemes.includes(new URL(text).protocol.slice(0, -1))) return text;
-    const starts = schemes.map((scheme) => `${scheme}://`).join(' or ');
+    const starts = schemes
+      .map((scheme) => (scheme === 'mailto' ? 'mailto:' : `${scheme}://`))
+      .join(' or ');
     throw new StartupError(`${name} must be an address that starts with ${starts}.`);
   }
 

@@ -1,9 +1,11 @@
 import { SIGN_IN_CODE_LENGTH } from '@companion/core/model/limits';
+import type { ProviderProof } from '@companion/core/model/providers';
 import { isEmail, isSignInCode, normalizeCode, normalizeEmail } from '@companion/core/rules/signIn';
 
-import { IsText, Satisfies, Tidied } from '../../middlewares/fieldRules';
+import { IsText, MayBeAbsent, Satisfies, Tidied } from '../../middlewares/fieldRules';
 
 const TOKEN_LENGTH = 1024;
+const IDENTITY_TOKEN_LENGTH = 8192;
 /** Invisible characters would make a look-alike account, and can drive a terminal. */
 const INVISIBLE = /\p{C}/u;
 
@@ -27,4 +29,10 @@ export class CodeAnswerDto extends CodeRequestDto {
 
 export class RefreshTokenDto {
   @IsText(TOKEN_LENGTH, 1) refreshToken!: string;
+}
+
+export class ProviderProofDto implements ProviderProof {
+  @IsText(IDENTITY_TOKEN_LENGTH, 1) identityToken!: string;
+  @IsText(TOKEN_LENGTH, 1) nonce!: string;
+  @MayBeAbsent() @IsText(TOKEN_LENGTH, 1) authorizationCode?: string;
 }

@@ -9,11 +9,11 @@ import { ApiError } from '../../utils/apiError';
 import type { AreaContext } from '../context';
 import type { Rate } from '../throttle/throttle.service';
 import type { EmailCodeRepository } from './emailCode.repository';
+import { spendSignInCall } from './signInCalls';
 
 const SUBJECT_PREFIX = 'email:';
 const CODE_MINUTES = 10;
 const ATTEMPTS_PER_CODE = 5;
-const NETWORK_WINDOW_MS = 10 * MINUTE_MS;
 /** For one address. With the attempts above, they allow 100 guesses a day at a million codes. */
 const UNUSED_CODE_RATES: readonly Rate[] = [
   { name: 'code pause', limit: 1, windowMs: 30 * SECOND_MS },
@@ -35,7 +35,7 @@ export class EmailCodeService {
   /** Behaves alike whether or not the address has an account. */
   async request(email: string, network: string): Promise<void> {
     const { clock, logger, mailer, signer, throttle } = this.context;
-    await this.spendNetworkCall(network);
+    await spendSignInCall(this.context, network);
     for (const rate of UNUSED_CODE_RATES) await throttle.spend(rate, email);
 
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -60,7 +60,7 @@ export class EmailCodeService {
 
   async verify(email: string, code: string, network: string): Promise<SignInResult> {
     const { clock, database, signer, signIns } = this.context;
-    await this.spendNetworkCall(network);
+    await spendSignInCall(this.context, network);
     const codeHash = await this.codes.attempt(
       this.hashOf(email),
       ATTEMPTS_PER_CODE,
@@ -89,16 +89,6 @@ export class EmailCodeService {
   private async forget(email: string): Promise<boolean> {
     for (const rate of UNUSED_CODE_RATES) await this.context.throttle.reset(rate, email);
     return this.codes.remove(this.hashOf(email));
-  }
-
-  private spendNetworkCall(network: string): Promise<void> {
-    const { config, throttle } = this.context;
-    const rate = {
-      name: 'sign-in calls',
-      limit: config.signInCallsPerNetwork,
-      windowMs: NETWORK_WINDOW_MS,
-    };
-    return throttle.spend(rate, network);
   }
 
   private hashOf(email: string): string {
