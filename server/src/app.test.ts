@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { Authorized, Get, JsonController } from 'routing-controllers';
 import { WebSocket, WebSocketServer } from 'ws';
 
@@ -11,13 +12,20 @@ import { serverForSuite } from './testing/testServer';
 
 const PAGE = '<!doctype html><title>Companion</title>';
 const SCRIPT = `/js/entry-${'0a'.repeat(16)}.js`;
+const REPLACED_SCRIPT = '/js/replaced.js';
 const AS_BROWSER = { headers: { accept: 'text/html,application/xhtml+xml,*/*;q=0.8' } };
 
 const folder = mkdtempSync(path.join(tmpdir(), 'companion-web-'));
 const WEB_DIR = path.join(folder, '.build');
 mkdirSync(path.join(WEB_DIR, 'js'), { recursive: true });
 writeFileSync(path.join(WEB_DIR, 'index.html'), PAGE);
-writeFileSync(path.join(WEB_DIR, SCRIPT), 'console.log(1);\n'.repeat(200));
+// Each twin says which it is, so that a test can tell it from a file compressed on the way out.
+for (const script of [SCRIPT, REPLACED_SCRIPT]) {
+  writeFileSync(path.join(WEB_DIR, script), 'identity');
+  writeFileSync(path.join(WEB_DIR, `${script}.br`), brotliCompressSync('br'));
+  writeFileSync(path.join(WEB_DIR, `${script}.gz`), gzipSync('gzip'));
+}
+writeFileSync(path.join(WEB_DIR, 'index.html.gz'), gzipSync(PAGE));
 writeFileSync(path.join(folder, 'outside.txt'), 'outside');
 afterAll(() => rmSync(folder, { recursive: true }));
 
@@ -26,6 +34,11 @@ class SampleController {
   @Get()
   list() {
     return ['from the API'];
+  }
+
+  @Get('/long')
+  long() {
+    return 'word '.repeat(1000);
   }
 
   @Authorized('moderator')
@@ -58,6 +71,7 @@ describe('the web app', () => {
     const response = await open(address, AS_BROWSER);
     expect(await response.text()).toBe(PAGE);
     expect(response.headers.get('cache-control')).toBe('no-cache');
+    expect(response.headers.get('vary')).toBe('Accept, Accept-Encoding');
   });
 
   test('the page may reach only its own host, and runs over plain http', async () => {
@@ -66,10 +80,23 @@ describe('the web app', () => {
     expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
   });
 
-  test('a hashed file is compressed and cached for good', async () => {
-    const { headers } = await open(SCRIPT);
-    expect(headers.get('cache-control')).toContain('immutable');
-    expect(headers.get('content-encoding')).toMatch(/gzip|br/);
+  test.each([
+    ['gzip, deflate, br', 'br'],
+    ['gzip', 'gzip'],
+    ['identity', 'identity'],
+  ])('a browser that takes %s gets a hashed file as %s, to keep for good', async (takes, twin) => {
+    const response = await open(SCRIPT, { headers: { 'accept-encoding': takes } });
+    expect(await response.text()).toBe(twin);
+    expect(response.headers.get('content-type')).toContain('javascript');
+    expect(response.headers.get('cache-control')).toContain('immutable');
+    expect(response.headers.get('vary')).toContain('Accept-Encoding');
+  });
+
+  test('a file that a new build has removed gets a readable refusal', async () => {
+    expect((await open(REPLACED_SCRIPT)).headers.get('cache-control')).toBe('no-cache');
+    for (const ending of ['', '.br', '.gz']) rmSync(path.join(WEB_DIR, REPLACED_SCRIPT + ending));
+    const { error, headers } = await server.guest.get(REPLACED_SCRIPT);
+    expect([error.code, headers.get('cache-control')]).toEqual(['not_found', 'no-store']);
   });
 
   test.each([
@@ -91,6 +118,24 @@ describe('the API', () => {
     const { data, headers } = await server.guest.get('/sample');
     expect(data).toEqual(['from the API']);
     expect(headers.get('cache-control')).toBe('no-store');
+  });
+
+  test('compresses a long reply, and not a short one', async () => {
+    const [long, short] = [
+      await server.guest.get('/sample/long'),
+      await server.guest.get('/sample'),
+    ];
+    expect([long.headers.get('content-encoding'), long.data.length]).toEqual(['gzip', 5000]);
+    expect(short.headers.get('content-encoding')).toBeNull();
+  });
+
+  test('tells apart callers who arrive together, one of them signed out', async () => {
+    const members = await atOnce(6, () => server.signIn());
+    await server.guest.post('/auth/sign-out', { refreshToken: members[2].refreshToken });
+    const answers = await atOnce(24, (n) => members[n % 6].get('/account'));
+    expect(answers.map(({ data, status }) => data?.user.id ?? status)).toEqual(
+      answers.map((_, n) => (n % 6 === 2 ? 401 : members[n % 6].user.id)),
+    );
   });
 
   test('answers a reachability ping, and an unknown route', async () => {

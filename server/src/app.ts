@@ -13,9 +13,10 @@ import {
 import type { Reply } from '@companion/core/model/errors';
 
 import { answerErrors } from './middlewares/errors';
-import { checkMember } from './middlewares/member';
+import { checkMember, readClaims } from './middlewares/member';
+import { adoptMessageClasses, createMessageClasses } from './middlewares/messageClasses';
 import { limitFloods, readJsonBody } from './middlewares/requestLimits';
-import { securityHeaders, serveAssets, servePages } from './middlewares/web';
+import { securityHeaders, serveWeb } from './middlewares/web';
 import type { AreaContext } from './modules/context';
 import { ApiError } from './utils/apiError';
 
@@ -38,13 +39,18 @@ useContainer(
   { fallback: true },
 );
 
-export function createApp({ config, logger, areas, signIns, tokens }: AreaContext): Express {
+/** `classes` are those that the HTTP server was made with. */
+export function createApp(
+  { config, logger, areas, signIns, tokens }: AreaContext,
+  classes = createMessageClasses(),
+): Express {
   const controllers = new Map(
     areas
       .flatMap((area) => area.controllers ?? [])
       .map((instance) => [instance.constructor, instance]),
   );
   const app = express();
+  adoptMessageClasses(app, classes);
   app.locals.controllers = controllers;
   app.set('trust proxy', config.trustedProxies);
   app.set('query parser', 'simple');
@@ -54,12 +60,13 @@ export function createApp({ config, logger, areas, signIns, tokens }: AreaContex
   app.use(securityHeaders(config.production));
   if (!config.production) app.use(cors({ origin: DEVELOPMENT_ORIGIN }));
   app.use(compression());
-  app.use(servePages(config.webDir));
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(limitFloods(config.requestsPerMinute, tokens));
+  app.use(readClaims(tokens));
+  app.use(limitFloods(config.requestsPerMinute));
+  app.use(serveWeb(config.webDir));
   app.use(readJsonBody());
   app.get('/ping', (_request, response) => void response.status(204).end());
 
@@ -72,13 +79,10 @@ export function createApp({ config, logger, areas, signIns, tokens }: AreaContex
     classTransformer: false,
     validation: false,
   });
-  // routing-controllers passes on even the requests that it has answered.
   app.use((_request, response, next) => {
-    if (!response.headersSent) next();
+    // routing-controllers passes on even the requests that it has answered.
+    if (!response.headersSent) next(new ApiError('not_found', 'There is nothing here.'));
   });
-
-  app.use(serveAssets(config.webDir));
-  app.use((_request, _response, next) => next(new ApiError('not_found', 'There is nothing here.')));
   app.use(answerErrors(logger));
   return app;
 }

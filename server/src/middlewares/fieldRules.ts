@@ -60,22 +60,30 @@ export function IsId(): PropertyDecorator {
   return Satisfies((value) => typeof value === 'string' && UUID.test(value), 'must be a UUID');
 }
 
-function isInRange(text: string): boolean {
+/** Whether `text` is exactly what `toISOString` gives for some moment from 1970 to 9999. */
+function isUtcInstant(text: unknown): boolean {
+  if (typeof text !== 'string') return false;
   const epochMs = Date.parse(text);
-  return epochMs >= 0 && epochMs <= LAST_INSTANT && isISO8601(text.slice(0, 10), { strict: true });
+  return epochMs >= 0 && epochMs <= LAST_INSTANT && new Date(epochMs).toISOString() === text;
+}
+
+/** Gives back as it came whatever names no instant. */
+function toUtc(text: string): string {
+  if (isUtcInstant(text)) return text;
+  const spelledOut = text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_all, hours, minutes = '00') => `${hours}:${minutes}`);
+  const isTime = isRFC3339(spelledOut) && isISO8601(spelledOut.slice(0, 10), { strict: true });
+  return (isTime && new Date(spelledOut).toJSON()) || text;
 }
 
 /** Takes any UTC offset and gives the instant in UTC. A time with no offset names no instant. */
 export function IsInstant(): PropertyDecorator {
-  const isInstant = (value: unknown): boolean =>
-    typeof value === 'string' && isRFC3339(value) && isInRange(value);
-  const inUtc = Tidied((text) => {
-    const spelledOut = text
-      .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
-      .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_all, hours, minutes = '00') => `${hours}:${minutes}`);
-    return isInstant(spelledOut) ? new Date(spelledOut).toISOString() : text;
-  });
-  const rule = Satisfies(isInstant, 'must be a time with its offset, such as 2027-01-06T02:00:00Z');
+  const inUtc = Tidied(toUtc);
+  const rule = Satisfies(
+    isUtcInstant,
+    'must be a time with its offset, such as 2027-01-06T02:00:00Z',
+  );
   return (target, key) => {
     inUtc(target, key);
     rule(target, key);
@@ -84,7 +92,7 @@ export function IsInstant(): PropertyDecorator {
 
 export function IsLocalDate(): PropertyDecorator {
   return Satisfies(
-    (value) => typeof value === 'string' && /^\d{4}-\d\d-\d\d$/.test(value) && isInRange(value),
+    (value) => typeof value === 'string' && isUtcInstant(`${value}T00:00:00.000Z`),
     'must be a date such as 2027-01-06',
   );
 }

@@ -3,9 +3,8 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 import { MINUTE_MS } from '@companion/core/model/time';
 
-import type { TokenService } from '../modules/auth/token.service';
 import { ApiError, rateLimited } from '../utils/apiError';
-import { bearerToken } from './member';
+import { claimsOf } from './member';
 
 const MAX_BODY_KB = 64;
 const MAX_BODY_BYTES = MAX_BODY_KB * 1024;
@@ -29,15 +28,14 @@ export function readJsonBody(): RequestHandler {
 }
 
 /** Stops a runaway client. Members are counted one by one, as a whole campus can share an address. */
-export function limitFloods(perMinute: number, tokens: TokenService): RequestHandler {
+export function limitFloods(perMinute: number): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
     limit: perMinute,
     legacyHeaders: false,
     standardHeaders: false,
     validate: false,
-    keyGenerator: (request) =>
-      tokens.readAccess(bearerToken(request))?.userId ?? networkOf(request),
+    keyGenerator: (request, response) => claimsOf(response)?.userId ?? networkOf(request),
     handler: (_request, _response, next) => next(rateLimited(MINUTE_MS)),
   });
 }

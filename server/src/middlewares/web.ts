@@ -1,12 +1,13 @@
-import path from 'node:path';
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 
 import { ApiError } from '../utils/apiError';
 
 const API_ONLY = /^\/(account|auth|billing|health|lessons|ping|records)(\/|$)/;
+const PAGE = 'index.html';
 const FILE_NAME = /\.\w+$/;
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
 /** Lets an Expo web build run, also over plain http on a home network, and reach no other host. */
 export function securityHeaders(production: boolean): RequestHandler {
@@ -31,32 +32,41 @@ export function securityHeaders(production: boolean): RequestHandler {
   });
 }
 
-/** Gives a browser the app for any page address. It runs before the API, which shares some paths. */
-export function servePages(webDir: string): RequestHandler {
-  return (request, response, next) => {
-    const isPage =
-      (request.method === 'GET' || request.method === 'HEAD') &&
-      !API_ONLY.test(request.path) &&
-      !FILE_NAME.test(request.path) &&
-      request.accepts(['json', 'html']) === 'html';
-    if (!isPage) return next();
-    const headers = { 'Cache-Control': 'no-cache', Vary: 'Accept, Accept-Encoding' };
-    response.sendFile('index.html', { root: webDir, headers }, (error) => {
-      if (error && !response.headersSent)
-        next(new ApiError('not_found', 'The web app has not been built.'));
-    });
-  };
-}
-
-export function serveAssets(webDir: string): RequestHandler {
-  return express.static(webDir, {
-    redirect: false,
-    setHeaders(response, file) {
-      const immutable = HASHED_NAME.test(path.basename(file));
-      response.setHeader(
-        'Cache-Control',
-        immutable ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
+/**
+ * Gives a browser the web build's files, and the app for any page address. It runs before the API,
+ * which shares some paths. A file's `.br` or `.gz` twin, if there at start-up, is sent in its place.
+ */
+export function serveWeb(webDir: string): RequestHandler {
+  const serveFile = expressStaticGzip(webDir, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    index: false,
+    serveStatic: {
+      redirect: false,
+      setHeaders(response, file) {
+        const forGood = 'public, max-age=31536000, immutable';
+        response.setHeader('Cache-Control', HASHED_NAME.test(file) ? forGood : 'no-cache');
+        if (file.includes(PAGE)) response.setHeader('Vary', 'Accept, Accept-Encoding');
+      },
     },
   });
+  return (request, response, next) => {
+    const { method, path } = request;
+    if ((method !== 'GET' && method !== 'HEAD') || API_ONLY.test(path)) return next();
+    const isFile = FILE_NAME.test(path);
+    if (!isFile) {
+      if (path !== '/' && request.accepts(['json', 'html']) !== 'html') return next();
+      request.url = `/${PAGE}`;
+    }
+    serveFile(request, response, (error?: unknown) => {
+      if (response.headersSent) return next(error);
+      // These are set before the file is looked for, and would garble the refusal.
+      response.removeHeader('Content-Encoding');
+      response.removeHeader('Content-Type');
+      next(
+        error ??
+          (isFile ? undefined : new ApiError('not_found', 'The web app has not been built.')),
+      );
+    });
+  };
 }

@@ -1,10 +1,24 @@
+import DataLoader from 'dataloader';
+
 import type { User } from '@companion/core/model/account';
 
 import type { Database } from '../../database/database';
 
-export type SignedInUser = Pick<User, 'id' | 'role' | 'timezone'>;
+/** Who is calling, and from which of their devices. */
+export interface Member extends Pick<User, 'id' | 'role' | 'timezone'> {
+  signInId: string;
+}
 
 export class SignInRepository {
+  /**
+   * Requests that arrive in one turn of the event loop share a query. Nothing is cached, and the
+   * query starts after each has arrived, so none can miss a sign-out that came before it.
+   */
+  private readonly members = new DataLoader((ids: readonly string[]) => this.findMembers(ids), {
+    cache: false,
+    batchScheduleFn: (run) => setImmediate(run),
+  });
+
   constructor(private readonly database: Database) {}
 
   async create(id: string, userId: string, expiresAt: Date): Promise<void> {
@@ -14,13 +28,9 @@ export class SignInRepository {
     );
   }
 
-  async findUser(id: string): Promise<SignedInUser | undefined> {
-    const [user] = await this.database.query<SignedInUser>(
-      `SELECT users.id, role, timezone FROM sign_ins JOIN users ON users.id = user_id
-       WHERE sign_ins.id = $1`,
-      [id],
-    );
-    return user;
+  /** Not for use inside a transaction, which other callers would then join. */
+  findMember(signInId: string): Promise<Member | null> {
+    return this.members.load(signInId);
   }
 
   /**
@@ -52,5 +62,15 @@ export class SignInRepository {
 
   async removeExpired(now: Date): Promise<void> {
     await this.database.query('DELETE FROM sign_ins WHERE expires_at <= $1', [now]);
+  }
+
+  private async findMembers(signInIds: readonly string[]): Promise<(Member | null)[]> {
+    const rows = await this.database.query<Member>(
+      `SELECT users.id, role, timezone, sign_ins.id AS "signInId"
+       FROM sign_ins JOIN users ON users.id = user_id WHERE sign_ins.id = ANY ($1)`,
+      [signInIds],
+    );
+    const found = new Map(rows.map((member) => [member.signInId, member]));
+    return signInIds.map((id) => found.get(id) ?? null);
   }
 }

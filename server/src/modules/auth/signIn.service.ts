@@ -6,16 +6,13 @@ import { DAY_MS } from '@companion/core/model/time';
 import { notSignedIn } from '../../utils/apiError';
 import type { Clock } from '../../utils/clock';
 import type { AccountService } from '../account/account.service';
-import type { SignedInUser, SignInRepository } from './signIn.repository';
-import type { TokenService } from './token.service';
+import type { Member, SignInRepository } from './signIn.repository';
+import type { AccessClaims, TokenService } from './token.service';
 
 /** Long, since someone may come back after months, in the middle of an urge. */
 const IDLE_LIFETIME_MS = 180 * DAY_MS;
 
-/** Who is calling, and from which of their devices. */
-export interface Member extends SignedInUser {
-  signInId: string;
-}
+export type { Member };
 
 interface Watcher {
   member: Member;
@@ -41,12 +38,13 @@ export class SignInService {
     return { ...this.tokens.issue({ userId: user.id, signInId, generation: 0 }), user };
   }
 
+  authenticate(accessToken: string): Promise<Member | null> {
+    return this.confirm(this.tokens.readAccess(accessToken));
+  }
+
   /** Asks the database each time, so a sign-out or deletion holds at once on every instance. */
-  async authenticate(accessToken: string): Promise<Member | null> {
-    const claims = this.tokens.readAccess(accessToken);
-    if (!claims) return null;
-    const user = await this.signIns.findUser(claims.signInId);
-    return user ? { ...user, signInId: claims.signInId } : null;
+  async confirm(claims: AccessClaims | null): Promise<Member | null> {
+    return claims && this.signIns.findMember(claims.signInId);
   }
 
   /** A token stays good until its successor is used, so a lost reply or a second tab costs nothing. */
