@@ -3,7 +3,7 @@ import { findFigures } from './numbers/findFigures';
 import { foodRules } from './numbers/foodRules';
 import { falseUnits, otherMeasures } from './numbers/harmlessRules';
 import { compile } from './numbers/rule';
-import { unitRules } from './numbers/unitRules';
+import { distantUnit, unitRules } from './numbers/unitRules';
 import { lazy } from './risk/lazy';
 
 export const NUMBERS_MESSAGE = 'Please leave out numbers about weight or calories';
@@ -12,7 +12,7 @@ const rules = lazy(() => ({
   hasFalseUnit: compile(falseUnits()),
   hasUnit: compile(unitRules()),
   measuresSomethingElse: compile(otherMeasures()),
-  impliesUnit: compile({ ...bodyRules(), ...foodRules() }),
+  impliesUnit: compile({ distantUnit: distantUnit(), ...bodyRules(), ...foodRules() }),
 }));
 
 /** Whether a post, comment or alias gives a figure for weight, body size or food energy. */

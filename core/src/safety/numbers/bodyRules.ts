@@ -13,7 +13,7 @@ const WEIGHT = [30, 700] as const;
 const UNLIKE_AN_AGE = [85, 450] as const;
 const GIRTH = 'waist|thighs?|hips';
 const BODY =
-  'thin(?:ner|nest)?|skinn\\w+|heav(?:y|ier|iest)|lightest|lowest|highest|huge|fat|target|the number|numbers|body';
+  'thin(?:ner|nest)?|skinn\\w+|heav(?:y|ier|iest)|lightest|lowest|highest|huge|fat|target|(?:the|safe|magic|my) number|numbers|body';
 
 /** Figures for a body whose unit is left for the reader to supply. */
 export function bodyRules(): Record<string, Rule> {
@@ -79,15 +79,15 @@ export function bodyRules(): Record<string, Rule> {
     },
     reached: {
       range: [35, 450],
-      before: `(?:(?:down|up|back|dropped|drop|dropping|slipped) to|(?:get|got|getting|stay|staying|dip|dipped|go|be) (?:under|below)|(?:plateau(?:ed)?|stuck|maintain(?:ing|ed)?)(?: at)?|(?:lowest|highest|goal|target)${thenUpTo(3, 'range|is|was|of|at|:')})${hedges}`,
+      before: `(?:(?:down|up|back|dropped|drop|dropping|slipped) to|dropped from|(?:get|got|getting|stay|staying|dip|dipped|go|be) (?:under|below)|(?:plateau(?:ed)?|stuck|maintain(?:ing|ed)?)(?: at)?|(?:lowest|highest|goal|target)${thenUpTo(3, 'range|is|was|of|at|:')})${hedges}`,
       ...unitless,
     },
     fromOneToAnother: { range: UNLIKE_AN_AGE, before: '\\d{2,3} to', ...unitless },
     being: {
       range: UNLIKE_AN_AGE,
-      before: `(?:${SOMEONE_IS}|at|sub|currently|digits ,|(?:doctor|nurse|gp|dietitian) (?:said|told me)|in the(?: low| high| mid)?|(?:\\.|i|finally|just|ive) (?:hit|reached)|(?:want|wanna|need|used|have)(?: to)? be|(?:went|gone) from)${hedges}`,
+      before: `(?:${SOMEONE_IS}|at|sub|currently|digits ,|(?:doctor|nurse|gp|dietitian) (?:said|told me)|in the(?: low| high| mid)?|(?:\\.|i|finally|just|ive) (?:hit|reach(?:ed)?)|been (?:under|over)|(?:want|wanna|need|used|have)(?: to)? be|(?:went|gone) from)${hedges}`,
       after: NO_NOUN,
-      unless: `${OTHER_SUBJECTS}|day|gran\\w*|nan|nana|old|died|feel|until|till|when im|the (?:\\w+ )?@@ (?!s )\\w+`,
+      unless: `${OTHER_SUBJECTS}|day|gran\\w*|nan|nana|old|died|alive|feel|until|till|when im|the (?:\\w+ )?@@ (?!s )\\w+`,
     },
     atAnExtreme: {
       range: [36, 450],

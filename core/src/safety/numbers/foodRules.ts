@@ -27,7 +27,7 @@ export function foodRules(): Record<string, Rule> {
     eaten: {
       range: FOOD_ENERGY,
       before: `(?:${ATE_OR_BURNED})${thenUpTo(6, LINKS)}`,
-      after: `${NO_NOUN}|under|more|less`,
+      after: `${NO_NOUN}|under|more|less|\\w+ing`,
     },
     mealTotal: {
       range: FOOD_ENERGY,
@@ -53,7 +53,11 @@ export function foodRules(): Record<string, Rule> {
       after: NO_NOUN,
       unless: OTHER_SUBJECTS,
     },
-    leftOver: { range: FOOD_ENERGY, after: 'left (?:for|today|tonight)', unless: OTHER_SUBJECTS },
+    leftOver: {
+      range: FOOD_ENERGY,
+      after: '(?:left|remaining) (?:for|today|tonight|\\.)',
+      unless: OTHER_SUBJECTS,
+    },
     nearEnergy: {
       range: FOOD_ENERGY,
       after: NO_NOUN,

@@ -16,11 +16,6 @@ const NUMBERED =
 export function falseUnits(): Record<string, Rule> {
   const ofBody = `${WEIGHT_CHANGE}|${WEIGHING}|shift|heavier|lighter|bmi|(?:im|i am|i was|she was|he was|shes|hes|being|at|hit|reach(?:ed)?|down|up|(?:get|got|down) to|goal is|gw)${thenUpTo(2, HEDGES)} @@|@@ pounds? of (?:fat|muscle|water)`;
   const inStones = `(?:${WEIGHT_CHANGE}|weighs?|weighed|down|im|was|to)${thenUpTo(2, HEDGES)} @@ st (?:[.,]|in|since|and|now|so|this)|@@ st \\d+ (?:lbs?|pounds?)`;
-  const ordinal = (value: number): Rule => ({
-    range: [value, value],
-    after: 'st',
-    unless: inStones,
-  });
   return {
     currency: { before: '[£$€]', after: 'pounds?' },
     money: { after: 'pounds?', near: MONEY, unless: ofBody },
@@ -31,17 +26,17 @@ export function falseUnits(): Record<string, Rule> {
     },
     goods: {
       after:
-        'pounds? (?:(?:for|on) (?:an?|one|food|\\w+s)|worth of|in (?:a|the|my) (?:jar|pot|pocket))',
+        'pounds? (?:(?:for|on) (?:an?|one|food|the (?:bus|train|taxi|book|lot)|\\w+s)|worth of|in (?:a|the|my) (?:jar|pot|pocket))',
       unless: `${ofBody}|@@ pounds? \\w+ (?:an? )?(?:\\w+ )?(?:years?|months?|weeks?|while|girl|woman|man|guy|frame|diet|scales?|hips|thighs)`,
     },
     price: { after: `pounds? (?:${PRICED})` },
-    first: ordinal(1),
-    twentyFirst: {
-      ...ordinal(21),
-      unless: `(?:weighs?|weighed|im) @@|@@ st \\d+ (?:lbs?|pounds?)`,
+    first: { range: [1, 1], after: 'st', unless: inStones },
+    laterOrdinal: {
+      range: [21, 9991],
+      shape: 'ordinal',
+      after: 'st',
+      unless: '(?:weighs?|weighed|im) @@|@@ st \\d+ (?:lbs?|pounds?)',
     },
-    thirtyFirst: { ...ordinal(31), unless: '(?:weighs?|weighed|im) @@' },
-    laterOrdinal: { range: [41, 9991], after: 'st (?:day|birthday|time|street|night|meal)' },
     saint: {
       after: 'st (?:\\. )?(?:patrick|john|mary|george|jame|thoma|ann|andrew|david|luke|paul)e?s?',
     },
@@ -132,7 +127,7 @@ export function otherMeasures(): Record<string, Rule> {
     },
     shortLine: {
       range: [111, 112],
-      near: 'nhs|emergency|ambulance|collapse|option|urgent\\w*|advice',
+      near: 'nhs|emergency|ambulance|collapse|faint\\w*|999|option|urgent\\w*|advice',
       unless: `(?:${WEIGHING})(?: \\w+)? @@`,
     },
     phone: {

@@ -49,13 +49,16 @@ function valueOf(phrase: string): number {
 }
 
 /** "One" and "a" are figures in "lost a stone", but not in "one stone at a time". */
-const ONE_UNIT =
-  /(?<=\b(?:los[et]|losing|gain(?:ed|ing)?|drop(?:ped)?|shed|put(?:ting)? on|down|up)(?: (?:over|nearly|almost|about|another|like|just))? )(?:an?|one)(?= (?:whole )?(?:stone|kilo|pound)\b)|\b(?:an?|one)(?= (?:stone|kilo|pound) (?:and a half|lighter|heavier|(?:over|under)weight)| (?:kg|lb)\b)|(?:\bhalf|\bquarter|\b1[/⁄]2)(?: of)? an?(?= (?:stone|kilo|pound|kg|lb)\b)|\bone(?= and a half| kilo\b)/g;
+const ONE_UNIT = [
+  /(?<=\b(?:los[et]|losing|gain(?:ed|ing)?|drop(?:ped)?|shed|put(?:ting)? on|down|up)(?: (?:over|nearly|almost|about|another|just))? )(?:an?|one)(?= (?:whole )?(?:stone|kilo|pound)\b)/g,
+  /(?:\bhalf|\bquarter|\b1[/⁄]2)(?: of)? an?(?= (?:stone|kilo|pound|kg|lb)\b)/g,
+  /\b(?:an?|one)(?= (?:stone|kilo|pound) (?:and a half|lighter|heavier|(?:over|under)weight)| (?:kg|lb)\b)/g,
+  /\bone(?= and a half| kilo\b| (?:stone|pound) (?:down|up|lost|gained|to go)\b)/g,
+];
 
 /** Writes "a hundred and ten" as 110. A lone "one" stays a word, since it is seldom a figure. */
 export function readNumberWords(text: string): string {
-  return text
-    .replace(ONE_UNIT, '1')
+  return ONE_UNIT.reduce((result, pattern) => result.replace(pattern, '1'), text)
     .replace(patterns().phrase, (phrase) => (phrase === 'one' ? phrase : ` ${valueOf(phrase)} `))
     .replace(/(\d)[ -]{0,2}(?:(?:and|&|n)[ -]a[ -](?:half|quarter|bit)|[13]⁄[24])/g, '$1.5')
     .replace(/(\d) {1,2}point {1,2}(?=\d)/g, '$1.');

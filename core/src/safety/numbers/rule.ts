@@ -1,13 +1,19 @@
 import type { Figure } from './findFigures';
 
+/** Scales show decimals, allowances of food are round, and "st" makes ordinals of 1, 21 and 31. */
+const SHAPES = {
+  decimal: (value: number) => value % 1 > 0,
+  round: (value: number) => value % 50 === 0,
+  ordinal: (value: number) => value % 10 === 1 && value % 100 !== 11,
+};
+
 /**
  * What a figure must be like. The texts are patterns over whole words and signs, with a space
  * between each two. Apostrophes are gone, and "." ends every sentence and the text itself.
  */
 export interface Rule {
   range?: readonly [least: number, most: number];
-  /** Scales show decimals, and allowances of food are multiples of 50. */
-  shape?: 'decimal' | 'round';
+  shape?: keyof typeof SHAPES;
   /** Ends just before the figure. */
   before?: string;
   /** Starts just after the figure. */
@@ -34,8 +40,7 @@ function compileRule(rule: Rule): (figure: Figure) => boolean {
   const unless = rule.unless && new RegExp(` (?:${rule.unless}) `);
   return (figure) =>
     (!range || (figure.value >= range[0] && figure.value <= range[1])) &&
-    (shape !== 'decimal' || figure.value % 1 > 0) &&
-    (shape !== 'round' || figure.value % 50 === 0) &&
+    (!shape || SHAPES[shape](figure.value)) &&
     (!after || after.test(figure.after)) &&
     (!before || before.test(figure.before)) &&
     (!near || near.test(around(figure))) &&

@@ -1,14 +1,14 @@
 export const CALORIES =
-  '(?:k|kilo|k |kilo )?(?:cals?|call?[aeiou]?r[ieoy]{1,3}s?|caloires|calroies|cl?ories|cls|kals?|kalori?es?)|kcl|kjs?|kay cals?|(?:k|kilo ?)?joules?';
+  '(?:k|kilo|k |kilo )?(?:cals?|c[ao]ll?[aeiou]?r[ieoy]{1,3}s?|clas|caloires|calroies|cl?ories|cls|kals?|kalori?es?)|kcl|kjs?|kay cals?|(?:k|kilo ?)?joules?';
 
 export const BODY_UNITS =
-  'kgs?|kgms?|kill?os?|kill?o ?gramm?e?s?|lbs?|ibs|l bs?|pounds?|pounder|pnds|punds|ponds(?! \\w)|pds|kay gees?|el bees?|stones?|st';
+  'kgs?|kgms?|kill?os?|kill?o ?gramm?e?s?|lbs?|ibs|libs|l bs?|pounds?|pounder|pnds|pouds|pouns|poudns|punds|ponds(?! \\w)|pds|kay gees?|el bees?|stones?|st';
 
 export const HEDGES =
   'about|around|abt|approx|roughly|only|just|barely|under|over|below|above|nearly|almost|like|maybe|probably|prob|literally|already|still|now|currently|finally|back|exactly|at least|at most|less than|more than|close to|between|sub|max|another|~|<|>';
 
 export const WEIGHT_CHANGE =
-  'los[et]|losing|gain(?:ed|ing)?|drop(?:ped|ping)?|shed|regained|put(?:ting)? (?:back )?on';
+  'los[et]|losing|gain(?:ed|ing)?(?: back(?: all)?)?|drop(?:ped|ping)?|shed|regained|put(?:ting)? (?:back )?on';
 
 export const WEIGHING = 'weigh(?:ts?|s|ed|ing|in)?|wieght?|wt|wr|scales?|(?:over|under)weight';
 
@@ -17,7 +17,7 @@ export const MONTHS =
 
 /** What follows a figure that counts nothing named: a sign or a small word, never a noun. */
 export const NO_NOUN =
-  '(?:(?:-|/|to|or) \\d+ )?(?:[\\n.,()/:=+&-]|and|but|so|or|then|now|today|tonight|yesterday|this|last|again|already|anymore|ish|at|by|in|on|for|from|to|when|which|while|before|after|since|until|because|bc|if|with|as|i|im|ive|my|it|its|is|was|a day|per day|daily|every|each|all|total|max|most|rn|atm|lol|ugh|[cshlg]w|ugw|bmi|height|s|k|per|out|left|or so|though|tho|once|[a-z]+ly|ever|right now|that|they|the|she|he|like|yet|overnight|over|no|than|enough|too|minimum|maximum|would|will|feels?|felt|seems?|worth|gone|even|without|(?:over|under)weight|heavier|lighter)';
+  '(?:(?:-|/|to|or) \\d+ )?(?:[\\n.,()/:=+&-]|and|but|so|or|then|now|today|tonight|yesterday|this|last|again|already|anymore|ish|at|by|in|on|for|from|to|when|which|while|before|after|since|until|because|bc|if|with|as|i|im|ive|my|it|its|is|was|a day|per day|daily|every|each|all|total|max|most|rn|atm|lol|ugh|[cshlg]w|ugw|bmi|height|s|k|per|out|left|or so|though|tho|once|[a-z]+ly|ever|right now|that|they|the|she|he|like|yet|overnight|remaining|ill|over|no|than|enough|too|minimum|maximum|would|will|feels?|felt|seems?|worth|gone|even|without|(?:over|under)weight|heavier|lighter)';
 
 /** What may stand between a label and its figure, as in "BMI has gone down to about". */
 export const LINKS = `${HEDGES}|[\\n:=(/,-]|is|was|are|were|s|of|at|to|a|the|my|be|been|being|has|had|have|should|would|will|must|it|its|went|gone|got|gotten|came|dropped|fell|rose|jumped|hit|reached|says?|said|saying|reads?|shows?|showed|showing|stuck|stays?|sits|sitting|down|up|from|today|yesterday|this|morning|for|day|so far|in|ever|range|limit|goal|target|count|total|budget|right|somewhere|low|high|mid`;
