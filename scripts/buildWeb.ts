@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { expoExport } from './expoExport';
 
@@ -15,6 +16,7 @@ function filesIn(folder: string, recursive: boolean): string[] {
 function fingerprint(): string {
   const sources = [
     'package-lock.json',
+    'scripts/buildWeb.ts',
     'scripts/expoExport.ts',
     ...filesIn('mobile', false),
     ...['core/src', 'mobile/src', 'mobile/assets', 'mobile/public'].flatMap((folder) =>
@@ -26,8 +28,21 @@ function fingerprint(): string {
   return hash.digest('hex');
 }
 
+/** The server sends these as they are, and compresses nothing of the app on request. */
+function compressBuild(): void {
+  const compressible = /\.(html|js|css|ttf|ico)$/;
+  // Brotli's highest quality would add seconds to each build.
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  for (const file of filesIn('mobile/dist', true).filter((name) => compressible.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: constants.Z_BEST_COMPRESSION }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, brotli));
+  }
+}
+
 const current = fingerprint();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== current) {
   expoExport(['web'], 'dist');
+  compressBuild();
   writeFileSync(STAMP, current);
 }
