@@ -1,10 +1,20 @@
-import { toast } from 'sonner-native';
-
 import { ApiFailure } from '@/services/contracts/api';
+import { createSignal } from '@/services/support/signal';
+
+export interface PassingNotice {
+  message: string;
+}
+
+const changed = createSignal();
+let latest: PassingNotice | null = null;
+
+/** What `Toasts` draws. */
+export const notices = { subscribe: changed.subscribe, latest: (): PassingNotice | null => latest };
 
 /** A short, passing message. The same words twice show once. */
 export function notify(message: string): void {
-  toast(message, { id: message });
+  latest = { message };
+  changed.emit();
 }
 
 /** Calm words for a failed request that say what to do next. */

@@ -1,17 +1,25 @@
-import type { ReactElement } from 'react';
-import { Toaster } from 'sonner-native';
+import { useDeferredValue, useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { toast, Toaster } from 'sonner-native';
 
 import { RADII } from '@/design-system/shape';
 import { FONTS } from '@/design-system/type';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { notices, type PassingNotice } from '@/lib/notify';
 
 import { Icon } from './Icon';
 
 /** Clears the header, so that a toast never covers "Get help now". */
 const BELOW_HEADER = 76;
 
-export function Toasts(): ReactElement {
+/** Nothing until the first notice, which keeps the toast library out of start-up. */
+export function Toasts(): ReactElement | null {
+  const notice = useDeferredValue(useSyncExternalStore(notices.subscribe, notices.latest));
+  return notice && <ToastHost notice={notice} />;
+}
+
+function ToastHost({ notice }: { notice: PassingNotice }): ReactElement {
   const theme = useTheme();
+  useEffect(() => void toast(notice.message, { id: notice.message }), [notice]);
   return (
     <Toaster
       visibleToasts={1}
