@@ -2,13 +2,21 @@ import type { RecordType } from '@companion/core/model/records';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import { notify } from '@/lib/notify';
 import type { StoredRecord } from '@/services/contracts/records';
 
-/** Newest first. Sessions and reflections are the latest ones, until `useFullHistory` loads the rest. */
+/** Newest first. Of sessions and reflections it gives only the latest, however many there are. */
 export function useRecords<T extends RecordType>(type: T): readonly StoredRecord<T>[] {
   const { records } = useMember();
   return useSyncExternalStore(records.subscribe, () => records.list(type));
+}
+
+/** The latest at once, and all of them as soon as the older ones are loaded. */
+export function useAllRecords<T extends RecordType>(type: T): readonly StoredRecord<T>[] {
+  const { records } = useMember();
+  useFullHistory();
+  return useSyncExternalStore(records.subscribe, () => records.listAll(type));
 }
 
 export function useRecord<T extends RecordType>(
@@ -24,8 +32,8 @@ export function useFullHistory(needed = true): boolean {
   const { records } = useMember();
   useEffect(() => {
     if (needed)
-      records
-        .loadAll()
+      afterNextFrame()
+        .then(() => records.loadAll())
         .catch(() => notify('Some older records would not open. They have not been erased.'));
   }, [records, needed]);
   return useSyncExternalStore(records.subscribe, () => records.isFullyLoaded());

@@ -52,7 +52,7 @@ export async function openMember(
   );
   const api = createMemberApi(transport, tokens);
   const cache = createCache(vault);
-  const sync = createRecordSync(records, api);
+  const sync = createRecordSync(records, api, transport);
   const onCrisis = (): void => scheduler.soon('crisis');
   const account = createAccountStore({ session, api, user, now, timezone, onCrisis });
   const scheduler = createScheduler(
@@ -105,7 +105,7 @@ export async function openMember(
     settle,
     async dropServerCopies() {
       await cache.empty();
-      await records.dropSynced();
+      await sync.dropSynced();
     },
   };
 }

@@ -12,8 +12,10 @@ export type StoredRecord<T extends RecordType> = LiveRecord<T> & { syncState: Sy
  * from the start; older ones arrive after `loadAll`.
  */
 export interface RecordStore extends Observable {
-  /** Newest first, by when each was made. */
+  /** Newest first, by when each was made. Never the older ones, so its cost does not grow. */
   list<T extends RecordType>(type: T): readonly StoredRecord<T>[];
+  /** As `list`, with the older ones too once they are loaded. */
+  listAll<T extends RecordType>(type: T): readonly StoredRecord<T>[];
   find<T extends RecordType>(type: T, id: string): StoredRecord<T> | undefined;
   /** Every date with a session, reflection or completed lesson, loaded or not. */
   activeDates(): ReadonlySet<LocalDate>;

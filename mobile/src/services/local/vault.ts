@@ -19,6 +19,8 @@ export interface Files {
   remove(files: string[]): Promise<void>;
   /** Copies a damaged file to a name that nothing writes to. */
   keepApart(file: string): Promise<void>;
+  /** Lets taps and frames through, part-way through long work. */
+  giveWay(): Promise<void>;
 }
 
 /** One owner's files, encrypted under a key of their own. */
@@ -110,6 +112,8 @@ function filesIn(device: Device, folder: string, key: Uint8Array): Files {
     async remove(files) {
       if (files.length > 0) await entries.remove(files.map((file) => folder + file));
     },
+    // A read and not a timer, since timers stop in the background and a save may be waiting.
+    giveWay: () => entries.get(folder + FORMAT_FILE).then(ignore),
     async keepApart(file) {
       const sealed = await entries.get(folder + file);
       if (sealed !== null) await entries.set(`${folder}damaged/${file}`, sealed);

@@ -90,7 +90,7 @@ test('a phone and two tabs end up the same as the server, with no deleted record
       }
       for (const app of apps) {
         await app.records.loadAll();
-        expect([...app.records.list('reflection')].sort(byId)).toEqual(
+        expect([...app.records.listAll('reflection')].sort(byId)).toEqual(
           live.map((record) => ({ ...record, syncState: 'synced' })).sort(byId),
         );
         expect(app.records.unsyncedCount()).toBe(0);

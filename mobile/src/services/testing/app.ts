@@ -135,5 +135,5 @@ export function seedReflections(server: FakeServer, count: number): void {
 }
 
 export function thoughtsOf(app: App): string[] {
-  return app.records.list('reflection').map((record) => record.thoughts);
+  return app.records.listAll('reflection').map((record) => record.thoughts);
 }

@@ -14,6 +14,7 @@ export function failure(code: FailureCode, details = {}): ApiFailure {
 /** The server's rules for tokens and records, in memory. A member's id is their address's first part. */
 export class FakeServer {
   pageSize = 1000;
+  lineage = 'first';
   accounts = new Map<string, Account>();
   accessTokens = new Map<string, string>();
   refreshTokens = new Map<string, string>();
@@ -35,7 +36,17 @@ export class FakeServer {
     return { ...record, updatedAt };
   }
 
+  /** Gives the function that restores the records as they are now. */
+  backUp(): () => void {
+    const rows = new Map(this.rows);
+    return () => {
+      this.rows = new Map(rows);
+      this.lineage = `restored-${++this.counter}`;
+    };
+  }
+
   answer({ method, path, body, accessToken }: ApiRequest): unknown {
+    if (path === '/lineage') return { lineage: this.lineage };
     if (path === '/auth/email/verify') return this.signIn(body.email.split('@')[0]);
     if (path === '/auth/sign-out') return this.refreshTokens.delete(body.refreshToken);
     if (path === '/auth/refresh') {

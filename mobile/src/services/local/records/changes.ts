@@ -60,7 +60,9 @@ export function arrival(record: WireRecord, sent?: Entry): Change {
     if (!held) return entry;
     if (held.deleted) return entry.deleted && held.syncState === 'local' ? entry : held;
     // The answer may carry an earlier stamp than was sent, since the server clamps a fast clock.
-    const answered = held.syncState === 'local' && held.updatedAt === sent?.updatedAt;
+    // An equal stamp is an answer too: the server would keep its own version if it were sent.
+    const answered =
+      held.syncState === 'local' && [sent?.updatedAt, entry.updatedAt].includes(held.updatedAt);
     return answered || supersedes(entry, held) ? entry : held;
   };
 }

@@ -47,8 +47,8 @@ export class Draft {
     count(this.head.tally, next, 1);
   }
 
-  /** Gathers every record that `keep` accepts and counts them afresh, for `finish` to lay out. */
-  async regather(keep: (entry: Entry) => boolean = () => true): Promise<void> {
+  /** Gathers every record as `keep` returns it and counts them afresh, for `finish` to lay out. */
+  async regather(keep: (entry: Entry) => Entry | null = (entry) => entry): Promise<void> {
     for (const name of Object.keys(this.head.buckets)) {
       const bucket = await this.rewrite(name);
       bucket.forEach((entry, key) => this.recent.set(key, entry));
@@ -57,13 +57,17 @@ export class Draft {
     this.head.archivedUntil = {};
     this.head.tally = { unsynced: 0, dates: {} };
     for (const [key, entry] of this.recent) {
-      if (keep(entry)) count(this.head.tally, entry, 1);
-      else this.recent.delete(key);
+      const kept = keep(entry);
+      if (kept) {
+        this.recent.set(key, kept);
+        count(this.head.tally, kept, 1);
+      } else this.recent.delete(key);
     }
   }
 
-  async finish(): Promise<void> {
-    const { archivedUntil, buckets } = this.head;
+  /** Moves what has overflowed the head into its buckets. */
+  async archive(): Promise<void> {
+    const { archivedUntil } = this.head;
     for (const entry of overflowOf(this.recentEntries())) {
       const key = keyOf(entry);
       (await this.rewrite(bucketOf(key))).set(key, entry);
@@ -73,6 +77,11 @@ export class Draft {
         archivedUntil[entry.type] = madeAt(entry);
       }
     }
+  }
+
+  async finish(): Promise<void> {
+    await this.archive();
+    const { buckets } = this.head;
     for (const [name, bucket] of this.rewritten) {
       const revision = this.previous.buckets[name];
       if (bucket.size === 0) delete buckets[name];

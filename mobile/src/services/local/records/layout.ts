@@ -15,6 +15,8 @@ const SPARE = 20;
 export interface Head {
   revision: number;
   cursor: string | null;
+  /** Which life of the server's database the cursor and every `synced` refer to. */
+  lineage?: string;
   entries: Entry[];
   /** For each bucket of older records, the revision that wrote its current file. */
   buckets: Record<string, number>;

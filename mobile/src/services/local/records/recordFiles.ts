@@ -9,6 +9,9 @@ const HEAD_FILE = 'records';
 const BUCKET_FOLDER = 'older/';
 const NO_ENTRIES: Bucket = new Map();
 
+/** The head alone, which stays small however many records there are, or the buckets too. */
+export type Reach = 'latest' | 'all';
+
 function fileOf(head: Head, bucket: string): string {
   return `${BUCKET_FOLDER}${bucket}.${head.buckets[bucket]}`;
 }
@@ -36,8 +39,8 @@ export class RecordFiles {
   }
 
   /** A few buckets alone would be a history with holes in it, so it is all of them or none. */
-  visible(): Bucket[] {
-    const older = this.isFullyLoaded() ? filesOf(this.head) : [];
+  visible(reach: Reach): Bucket[] {
+    const older = reach === 'all' && this.isFullyLoaded() ? filesOf(this.head) : [];
     return [this.recent, ...older.map((file) => this.loaded.get(file) ?? NO_ENTRIES)];
   }
 
@@ -45,9 +48,11 @@ export class RecordFiles {
     return filesOf(this.head).some((file) => this.damaged.has(file));
   }
 
-  async read(files: Files, everything: boolean): Promise<void> {
+  /** Reads the head, and up to `buckets` of those not yet loaded. */
+  async read(files: Files, buckets: number): Promise<void> {
     const head = (await files.reread<Head>(HEAD_FILE)) ?? EMPTY_HEAD;
-    if (everything) for (const file of filesOf(head)) await this.load(files, file);
+    const missing = filesOf(head).filter((file) => !this.loaded.has(file));
+    for (const file of missing.slice(0, buckets)) await this.load(files, file);
     this.moveTo(head);
   }
 

@@ -57,8 +57,20 @@ test('10,000 records fit Android’s entry limit, and start and save touch few b
   expect(app.disk.written).toHaveLength(1);
 
   await app.records.loadAll();
-  expect(app.records.list('urge-session')).toHaveLength(5001);
-  expect(app.records.list('reflection')).toHaveLength(5000);
+  expect(app.records.listAll('urge-session')).toHaveLength(5001);
+  expect(app.records.listAll('reflection')).toHaveLength(5000);
+  expect(app.records.list('urge-session')).toEqual(
+    app.records.listAll('urge-session').slice(0, 41),
+  );
+});
+
+test('a save is stored while the older records are still being read', async () => {
+  const app = await appWith(300);
+  const loading = app.records.loadAll();
+  await app.records.save('reflection', 'new', reflection('New'));
+  expect(app.records.isFullyLoaded()).toBe(false);
+  await loading;
+  expect(thoughtsOf(app)).toHaveLength(301);
 });
 
 test('reads keep their identity until they change', async () => {

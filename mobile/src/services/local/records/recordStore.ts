@@ -1,20 +1,21 @@
-import type {
-  RecordFields,
-  RecordPage,
-  RecordType,
-  WireRecord,
-} from '@companion/core/model/records';
+import type { RecordFields, RecordType, WireRecord } from '@companion/core/model/records';
 import type { LocalDate } from '@companion/core/model/time';
 
 import type { RecordStore, StoredRecord } from '../../contracts/records';
 import { createSignal } from '../../support/signal';
 import { coalesce, ignore } from '../../support/turns';
-import type { Vault } from '../vault';
+import type { Files, Vault } from '../vault';
 import { arrival, deletion, edit, keyOf, type Change, type Entry } from './changes';
 import type { Draft } from './draft';
 import { copyOf, count, type Tally } from './layout';
 import { revise } from './order';
-import { RecordFiles } from './recordFiles';
+import { RecordFiles, type Reach } from './recordFiles';
+
+/** Long work is cut into pieces of these sizes, so that a tap or a save gets in between them. */
+const BUCKETS_PER_TURN = 8;
+const RECORDS_PER_STRETCH = 200;
+
+type Step = (draft: Draft, files: Files) => Promise<void>;
 
 /** The records as screens and sync see them: what is stored, under the changes not yet written. */
 export class DeviceRecords implements RecordStore {
@@ -30,7 +31,7 @@ export class DeviceRecords implements RecordStore {
   readonly subscribeToEdits = this.edited.subscribe;
 
   private version = 0;
-  private readonly lists = new Map<RecordType, { version: number; entries: Entry[] }>();
+  private readonly lists = new Map<string, { version: number; entries: Entry[] }>();
   private summary = { version: -1, unsynced: 0, dates: new Set<LocalDate>() };
 
   constructor(
@@ -38,15 +39,11 @@ export class DeviceRecords implements RecordStore {
     private readonly now: () => number,
   ) {}
 
-  list = <T extends RecordType>(type: T): readonly StoredRecord<T>[] => {
-    let list = this.lists.get(type);
-    if (list?.version !== this.version) {
-      const current = this.select((entry) => entry.type === type && !entry.deleted);
-      list = { version: this.version, entries: revise(list?.entries ?? [], current) };
-      this.lists.set(type, list);
-    }
-    return list.entries as StoredRecord<T>[];
-  };
+  list = <T extends RecordType>(type: T): readonly StoredRecord<T>[] =>
+    this.ordered(type, 'latest');
+
+  listAll = <T extends RecordType>(type: T): readonly StoredRecord<T>[] =>
+    this.ordered(type, 'all');
 
   find = <T extends RecordType>(type: T, id: string): StoredRecord<T> | undefined => {
     const entry = this.entry(keyOf({ type, id }));
@@ -58,12 +55,12 @@ export class DeviceRecords implements RecordStore {
   isFullyLoaded = (): boolean => this.stored.isFullyLoaded();
 
   loadAll = async (): Promise<void> => {
+    while (!this.isFullyLoaded()) {
+      await this.vault.use('records', (files) => this.read(files, BUCKETS_PER_TURN));
+    }
     this.wantsAll = true;
-    if (this.isFullyLoaded()) return;
     // A full device can fail to write and still have read everything.
-    await this.settle().catch((error: unknown) => {
-      if (!this.isFullyLoaded()) throw error;
-    });
+    if (this.stored.needsRepair()) await this.settle().catch(ignore);
   };
 
   save = <T extends RecordType>(type: T, id: string, fields: RecordFields[T]): Promise<void> => {
@@ -85,7 +82,7 @@ export class DeviceRecords implements RecordStore {
 
   async unsynced(): Promise<Entry[]> {
     if (this.unsyncedCount() === 0) return [];
-    const loaded = (): Entry[] => this.select((entry) => entry.syncState === 'local');
+    const loaded = (): Entry[] => this.select('all', (entry) => entry.syncState === 'local');
     if (loaded().length < this.unsyncedCount()) await this.loadAll().catch(ignore);
     return loaded();
   }
@@ -94,16 +91,47 @@ export class DeviceRecords implements RecordStore {
     return this.waitingCursor ? this.waitingCursor.to : this.stored.head.cursor;
   }
 
-  /** Like the two below, this shows at once and is written by the next `settle`. */
+  /** Like `moveCursor`, this shows at once and is written by the next `settle`. */
   acceptAnswer(sent: Entry, answer: WireRecord): void {
     this.queue(keyOf(sent), arrival(answer, sent));
     this.publish();
   }
 
-  acceptPage(from: string | null, page: RecordPage): void {
-    for (const record of page.records) this.queue(keyOf(record), arrival(record));
-    this.moveCursor(from, page.cursor);
-    if (page.records.length > 0) this.publish();
+  /**
+   * Stores what a pull fetched, and shows it then: thousands of records waiting in memory would slow
+   * every read. They wait there only when the device cannot store them. Never rejects.
+   */
+  async acceptPull(from: string | null, records: WireRecord[], to: string | null): Promise<void> {
+    if (records.length === 0 && from === to) return;
+    try {
+      await this.write(async (draft, files) => {
+        for (const [index, record] of records.entries()) {
+          await draft.apply(keyOf(record), [arrival(record)]);
+          if ((index + 1) % RECORDS_PER_STRETCH > 0) continue;
+          await draft.archive();
+          await files.giveWay();
+        }
+        if (from === draft.head.cursor) draft.head.cursor = to;
+      });
+    } catch {
+      for (const record of records) this.queue(keyOf(record), arrival(record));
+      this.moveCursor(from, to);
+      this.publish();
+    }
+  }
+
+  /** True after a restore from backup. The server may then lack any record, so each is offered again. */
+  async followLineage(lineage: string): Promise<boolean> {
+    const before = this.stored.head.lineage;
+    if (before === lineage) return false;
+    await this.write(async (draft) => {
+      const known = draft.head.lineage ?? lineage;
+      draft.head.lineage = lineage;
+      if (known === lineage) return;
+      await draft.regather((entry) => ({ ...entry, syncState: 'local' }));
+      draft.head.cursor = null;
+    });
+    return before !== undefined;
   }
 
   moveCursor(from: string | null, to: string | null): void {
@@ -117,7 +145,7 @@ export class DeviceRecords implements RecordStore {
   /** Leaves only what the server does not have. */
   dropSynced(): Promise<void> {
     return this.write(async (draft) => {
-      await draft.regather((entry) => entry.syncState === 'local');
+      await draft.regather((entry) => (entry.syncState === 'local' ? entry : null));
       draft.head.cursor = null;
     });
   }
@@ -144,12 +172,17 @@ export class DeviceRecords implements RecordStore {
     this.changed.emit();
   }
 
-  private write(lastStep?: (draft: Draft) => Promise<void>): Promise<void> {
+  private async read(files: Files, buckets: number): Promise<void> {
+    const { stored } = this;
+    const before = { head: stored.head, full: stored.isFullyLoaded() };
+    await stored.read(files, buckets);
+    if (stored.head !== before.head || stored.isFullyLoaded() !== before.full) this.publish();
+  }
+
+  private write(lastStep?: Step): Promise<void> {
     return this.vault.use('records', async (files) => {
       const { stored } = this;
-      const before = { head: stored.head, full: stored.isFullyLoaded() };
-      await stored.read(files, this.wantsAll);
-      if (stored.head !== before.head || stored.isFullyLoaded() !== before.full) this.publish();
+      await this.read(files, this.wantsAll ? Infinity : 0);
 
       const batch = [...this.waiting];
       const cursor = this.waitingCursor;
@@ -160,7 +193,7 @@ export class DeviceRecords implements RecordStore {
           for (const [key, changes] of batch) await draft.apply(key, changes);
           // Pages that began elsewhere say nothing of the records in between.
           if (cursor?.from === draft.head.cursor) draft.head.cursor = cursor.to;
-          await lastStep?.(draft);
+          await lastStep?.(draft, files);
         },
         () => {
           for (const [key, written] of batch) {
@@ -179,9 +212,20 @@ export class DeviceRecords implements RecordStore {
     });
   }
 
-  private select(wanted: (entry: Entry) => boolean): Entry[] {
+  private ordered<T extends RecordType>(type: T, reach: Reach): readonly StoredRecord<T>[] {
+    const name = `${reach} ${type}`;
+    let list = this.lists.get(name);
+    if (list?.version !== this.version) {
+      const current = this.select(reach, (entry) => entry.type === type && !entry.deleted);
+      list = { version: this.version, entries: revise(list?.entries ?? [], current) };
+      this.lists.set(name, list);
+    }
+    return list.entries as StoredRecord<T>[];
+  }
+
+  private select(reach: Reach, wanted: (entry: Entry) => boolean): Entry[] {
     const found: Entry[] = [];
-    for (const bucket of this.stored.visible()) {
+    for (const bucket of this.stored.visible(reach)) {
       bucket.forEach((entry, key) => {
         if (wanted(entry) && !this.waiting.has(key)) found.push(entry);
       });
