@@ -7,7 +7,8 @@ import { SessionEditor } from '@/components/history/SessionEditor';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useIsStranded } from '@/hooks/history/useIsStranded';
+import { useAllRecords } from '@/hooks/records/useRecords';
 import { useRecordWriter } from '@/hooks/records/useRecordWriter';
 import { useStoredRecord } from '@/hooks/records/useStoredRecord';
 import { useToday } from '@/hooks/ui/useClock';
@@ -17,7 +18,8 @@ import { dayName, recordTime } from '@/utils/formatTime';
 export default function PastSessionRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: session, loading } = useStoredRecord('urge-session', id);
-  const reflection = useRecords('reflection').find(({ sessionId }) => sessionId === id);
+  const reflection = useAllRecords('reflection').find(({ sessionId }) => sessionId === id);
+  const stranded = useIsStranded(session);
   const writer = useRecordWriter();
   const today = useToday();
 
@@ -35,7 +37,7 @@ export default function PastSessionRoute(): ReactElement {
         {recordTime(session.startedAt, session.localHour)}. Changes are saved as you make them.
       </Text>
       <SessionEditor
-        session={session}
+        session={stranded ? { ...session, outcome: 'abandoned' } : session}
         onChange={(change) => void writer.save('urge-session', id, { ...session, ...change })}
       />
       <Button

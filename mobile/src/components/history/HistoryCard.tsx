@@ -1,17 +1,21 @@
 import { outcomeLabel, TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
 import { TOOL_IDS } from '@companion/core/model/records';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { madeAt, type HistoryEntry } from '@/hooks/history/useHistory';
+import { useIsStranded } from '@/hooks/history/useIsStranded';
 import { describeRatings, excerptOf } from '@/utils/describeRecord';
 import { recordTime } from '@/utils/formatTime';
 
-function describe(entry: HistoryEntry): { title: string; body: string; note: string } {
+function describe(
+  entry: HistoryEntry,
+  stranded: boolean,
+): { title: string; body: string; note: string } {
   if (entry.type === 'reflection') {
     const feelings = entry.feelings.join(', ');
     const body = excerptOf(entry);
@@ -23,7 +27,7 @@ function describe(entry: HistoryEntry): { title: string; body: string; note: str
     title: `${URGE_LABELS[entry.urgeType]} urge`,
     body: describeRatings(entry),
     note: [
-      outcomeLabel(entry.urgeType, entry.outcome),
+      outcomeLabel(entry.urgeType, stranded ? 'abandoned' : entry.outcome),
       tool && TOOL_NAMES[tool],
       entry.outcome && minutes > 0 && `${minutes} min`,
     ]
@@ -32,8 +36,12 @@ function describe(entry: HistoryEntry): { title: string; body: string; note: str
   };
 }
 
-export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { title, body, note } = describe(entry);
+export const HistoryCard = memo(function HistoryCard({
+  entry,
+}: {
+  entry: HistoryEntry;
+}): ReactElement {
+  const { title, body, note } = describe(entry, useIsStranded(entry));
   const isReflection = entry.type === 'reflection';
   const synced = entry.syncState === 'synced';
   const footer = `${recordTime(madeAt(entry), entry.localHour)} · ${synced ? 'Synced' : 'Saved on this device'}`;
@@ -67,4 +75,4 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
       </View>
     </TouchableCard>
   );
-}
+});

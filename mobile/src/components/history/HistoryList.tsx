@@ -27,16 +27,19 @@ function Overview(): ReactElement {
 }
 
 export function HistoryList(): ReactElement {
-  const { entries, complete } = useHistory();
+  const { entries, complete, showMore } = useHistory();
   const today = useToday();
   return (
     <FlashList
+      testID="history"
       data={entries}
       keyExtractor={({ type, id }) => `${type}/${id}`}
       getItemType={({ type }) => type}
       // A new record at the top should come into view, not hide above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: 20 }}
+      onEndReached={showMore}
+      onEndReachedThreshold={3}
       ListHeaderComponent={Overview}
       ListEmptyComponent={
         <Card>

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Heading, Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useAllRecords } from '@/hooks/records/useRecords';
 
 export function ThemesCard(): ReactElement | null {
-  const themes = findThemes(useRecords('reflection'), useRecords('urge-session'));
+  const themes = findThemes(useAllRecords('reflection'), useAllRecords('urge-session'));
   if (!themes) return null;
   const rows = [
     ['Often there beforehand', themes.triggers.join(', ')],

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Heading, Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useAllRecords } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/ui/useClock';
 import { dayName } from '@/utils/formatTime';
 
 import { WeekChart } from './WeekChart';
 
 export function WeekCard(): ReactElement | null {
-  const sessions = useRecords('urge-session');
+  const sessions = useAllRecords('urge-session');
   const today = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
   const monday = addDays(mondayOf(today), -7 * weeksBack);

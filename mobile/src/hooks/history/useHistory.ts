@@ -1,8 +1,13 @@
 import type { Instant } from '@companion/core/model/time';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { useFullHistory, useRecords } from '@/hooks/records/useRecords';
+import { useAllRecords, useFullHistory } from '@/hooks/records/useRecords';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import type { StoredRecord } from '@/services/contracts/records';
+
+/** Laying out thousands of rows at once would hold up a tap, so the list grows as it is scrolled. */
+const FIRST_FRAME = 2;
+const STRETCH = 250;
 
 export type HistoryEntry = StoredRecord<'urge-session'> | StoredRecord<'reflection'>;
 
@@ -10,14 +15,43 @@ export function madeAt(entry: HistoryEntry): Instant {
   return entry.type === 'reflection' ? entry.createdAt : entry.startedAt;
 }
 
-/** Sessions and reflections together, newest first. `complete` once the older ones are loaded. */
-export function useHistory(): { entries: HistoryEntry[]; complete: boolean } {
+/** The newest `count` of two lists that are each in order already. */
+function interleaved(
+  some: readonly HistoryEntry[],
+  others: readonly HistoryEntry[],
+  count: number,
+): HistoryEntry[] {
+  const merged: HistoryEntry[] = [];
+  for (let taken = 0; merged.length < count;) {
+    const [one, other] = [some[taken], others[merged.length - taken]];
+    const next = one && (!other || madeAt(one) > madeAt(other)) ? one : other;
+    if (!next) break;
+    if (next === one) taken += 1;
+    merged.push(next);
+  }
+  return merged;
+}
+
+interface History {
+  /** Sessions and reflections together, newest first. */
+  entries: HistoryEntry[];
+  /** Whether the older ones are loaded. */
+  complete: boolean;
+  showMore: () => void;
+}
+
+export function useHistory(): History {
   const complete = useFullHistory();
-  const sessions = useRecords('urge-session');
-  const reflections = useRecords('reflection');
+  const sessions = useAllRecords('urge-session');
+  const reflections = useAllRecords('reflection');
+  const [count, setCount] = useState(FIRST_FRAME);
+  useEffect(() => void afterNextFrame().then(() => setCount(STRETCH)), []);
   const entries = useMemo(
-    () => [...sessions, ...reflections].sort((a, b) => (madeAt(a) < madeAt(b) ? 1 : -1)),
-    [sessions, reflections],
+    () => interleaved(sessions, reflections, count),
+    [sessions, reflections, count],
   );
-  return { entries, complete };
+  const showMore = (): void => {
+    if (count >= STRETCH && entries.length === count) setCount(count + STRETCH);
+  };
+  return { entries, complete, showMore };
 }
