@@ -1,4 +1,7 @@
+import { on, once } from 'node:events';
+
 import type { CoachPage } from '@companion/core/model/coach';
+import { WebSocket } from 'ws';
 
 import { button, expect, shown, test } from './kit';
 import type { TestAccount } from './kit/accounts';
@@ -15,6 +18,20 @@ import { rateUrge } from './kit/urge';
 
 const stored = async (account: TestAccount) =>
   (await account.api<CoachPage>('GET', '/coach/messages')).exchanges;
+
+/** Sends "Message 1" and onwards from another phone. */
+async function talk(url: string, { token }: TestAccount, count: number): Promise<void> {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/coach`);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'auth', token }));
+  let sent = 0;
+  for await (const [frame] of on(socket, 'message')) {
+    if (JSON.parse(String(frame)).type === 'typing') continue;
+    if (++sent > count) break;
+    socket.send(JSON.stringify({ type: 'user_message', id: `m${sent}`, text: `Message ${sent}.` }));
+  }
+  socket.close();
+}
 
 test('check 5: a sixth message opens the Paywall, is not sent, and stays in the field', async ({
   page,
@@ -106,4 +123,44 @@ test('after a session, one tap tells the coach how it went', async ({ page, join
   await button(page, /^I used a tool for an urge to binge/).click();
   await expect(replies(page)).toHaveCount(1);
   await expect(button(page, /^I used a tool/)).toHaveCount(0);
+});
+
+test('a long thread keeps its place as older pages load, and is there with no signal', async ({
+  page,
+  join,
+  server,
+}) => {
+  await talk(server.url, await join({ subscribed: true }), 70);
+  const message = (number: number) => myBubbles(page).getByText(`Message ${number}.`);
+  const scrollBackTo = (number: number) =>
+    expect(async () => {
+      await page.getByRole('log').hover();
+      await page.mouse.wheel(0, -400);
+      await expect(message(number)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  let release = (): void => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route(/before=/, (route) => held.then(() => route.continue()));
+
+  await openCoach(page);
+  await expect(message(70)).toBeInViewport();
+  await scrollBackTo(41);
+  await shown(page, 'Finding earlier messages').waitFor();
+  await page.waitForTimeout(300);
+  const place = await message(41).boundingBox();
+  release();
+  await message(40).waitFor();
+  expect((await message(41).boundingBox())?.y).toBeCloseTo(place?.y ?? NaN, -1);
+  await scrollBackTo(1);
+  await expect(message(70)).not.toBeInViewport();
+  await expect.poll(() => myBubbles(page).count()).toBeLessThan(40);
+
+  await page.route('**/coach/messages*', (route) => route.abort());
+  await page.routeWebSocket('**/coach', (socket) => socket.close());
+  await page.reload();
+  await expect(shown(page, "You're offline — try an urge tool")).toBeVisible();
+  await expect(message(70)).toBeInViewport();
+  await scrollBackTo(35);
+  await say(page, 'I want to hurt myself');
+  await expect(crisisCard(page).getByRole('heading').first()).toBeInViewport();
 });

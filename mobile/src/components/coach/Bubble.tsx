@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { classNames } from '@/lib/classNames';
 
-type BubbleProps = { text: string; mine?: boolean };
+type BubbleProps = { text: string; mine?: boolean; testID?: string };
 
-export function Bubble({ text, mine }: BubbleProps): ReactElement {
+export function Bubble({ text, mine, testID }: BubbleProps): ReactElement {
   return (
     <View
-      testID={mine ? 'member-bubble' : 'coach-bubble'}
+      testID={testID ?? (mine ? 'member-bubble' : 'coach-bubble')}
       className={classNames(
         'max-w-[78%] rounded-bubble px-3.5 py-2.5',
         mine

@@ -1,25 +1,24 @@
-import { COACH_GREETING } from '@companion/core/content/coach/opening';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { FlatList, Keyboard, View, type LayoutChangeEvent } from 'react-native';
 
-import { CrisisCard } from '@/components/safety/CrisisCard';
-import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
-import { notifyFailure } from '@/lib/notify';
-import type { Conversation, Thread } from '@/services/contracts/coach';
+import { useThreadScroll } from '@/hooks/coach/useThreadScroll';
+import type { Conversation, Thread, Turn } from '@/services/contracts/coach';
 
-import { Bubble, TypingBubble } from './Bubble';
+import { TypingBubble } from './Bubble';
 import { NextSteps } from './NextSteps';
+import { SpokenReply } from './SpokenReply';
+import { ThreadStart } from './ThreadStart';
 import { TurnView } from './TurnView';
 
-const WHO_ANSWERS = {
-  'built-in':
-    'The built-in coach answers here. It follows a script and is not a person or therapy.',
-  model: 'An AI model answers here. It can be wrong and is not a person or therapy.',
-};
-/** Leaves room above the card for the line that says a message was not sent. */
-const ABOVE_CARD = 52;
+/** A short thread sits at the top, which is the end of an inverted list. */
+const CONTENT = {
+  flexGrow: 1,
+  justifyContent: 'flex-end',
+  paddingHorizontal: 20,
+  paddingBottom: 20,
+} as const;
+const idOf = ({ id }: Turn): string => id;
 
 type ThreadViewProps = {
   conversation: Conversation;
@@ -37,87 +36,67 @@ export function ThreadView({
   onReport,
 }: ThreadViewProps): ReactElement {
   const { turns, flagged, coach, history, olderCursor } = thread;
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const card = useRef<View>(null);
-  const [height, setHeight] = useState(0);
-  const older = useMutation({ mutationFn: () => conversation.loadOlder(), onError: notifyFailure });
+  const newestFirst = useMemo(() => [...turns].reverse(), [turns]);
+  const [last] = newestFirst;
+  const [list, measure] = useThreadScroll(last);
+  const measureAnswer = useCallback(
+    (event: LayoutChangeEvent) => measure('answer', event),
+    [measure],
+  );
+  const older = useMutation({
+    mutationFn: () => (olderCursor ? conversation.loadOlder() : conversation.refresh()),
+  });
+  const failed = olderCursor
+    ? older.isError
+    : history === 'failed' && !turns.some((turn) => turn.reply);
+  const earlier = older.isPending ? 'loading' : failed ? 'failed' : olderCursor ? 'more' : 'none';
 
-  const last = turns.at(-1);
-  const flaggedId = flagged?.id;
-  const cardIsLast = flagged !== undefined && flagged === last;
-  const lastId = last?.id;
-  const lastState = last?.unanswered;
-  const lastReply = last?.reply?.text;
-
+  const cardId = last?.flaggedRisk ? last.id : null;
   useEffect(() => {
-    const frame = requestAnimationFrame(() => {
-      if (cardIsLast && content.current) {
-        card.current?.measureLayout(content.current, (_x, y) =>
-          scroller.current?.scrollTo({ y: y - ABOVE_CARD, animated: false }),
-        );
-      } else if (lastId) scroller.current?.scrollToEnd({ animated: false });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [cardIsLast, lastId, lastState, height, history, toolReport]);
-
-  useEffect(() => {
-    if (flaggedId) Keyboard.dismiss();
-  }, [flaggedId]);
-
-  useEffect(() => {
-    if (lastReply && !cardIsLast) AccessibilityInfo.announceForAccessibility(lastReply);
-  }, [lastReply, cardIsLast]);
+    if (cardId) Keyboard.dismiss();
+  }, [cardId]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      className="flex-1"
-    >
-      <View ref={content} collapsable={false} className="gap-3 p-5">
-        {coach && (
-          <Text variant="small" tone="muted" className="text-center">
-            {WHO_ANSWERS[coach]}
-          </Text>
-        )}
-        {history === 'failed' && (
-          <TextButton
-            label="Earlier messages did not load. Try again"
-            onPress={() => void conversation.refresh()}
+    // Rows come and go as it scrolls, so the log itself must stay quiet.
+    <View role="log" aria-live="off" aria-label="Conversation" className="flex-1">
+      <FlatList
+        ref={list}
+        inverted
+        data={newestFirst}
+        keyExtractor={idOf}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT}
+        onLayout={(event) => measure('list', event)}
+        onEndReached={() => earlier === 'more' && older.mutate()}
+        ListHeaderComponent={
+          <View className="gap-3 pb-5" onLayout={(event) => measure('steps', event)}>
+            {turns.some((turn) => turn.unanswered === 'waiting') && <TypingBubble />}
+            <NextSteps last={last} toolReport={toolReport} onSay={onSay} />
+          </View>
+        }
+        ListFooterComponent={
+          <ThreadStart
+            coach={coach}
+            greets={!olderCursor}
+            earlier={earlier}
+            onLoad={() => older.mutate()}
+          />
+        }
+        renderItem={({ item }) => (
+          <TurnView
+            turn={item}
+            hasCard={item === flagged}
+            modelExpected={coach === 'model'}
+            onRetry={conversation.retry}
+            onReport={onReport}
+            onAnswerLayout={item === flagged ? measureAnswer : undefined}
           />
         )}
-        {olderCursor ? (
-          <TextButton
-            label="Show earlier messages"
-            disabled={older.isPending}
-            onPress={() => older.mutate()}
-          />
-        ) : (
-          <Bubble text={COACH_GREETING} />
-        )}
-        <View role="log" aria-label="Conversation" className="gap-3">
-          {turns.map((turn) => (
-            <TurnView
-              key={turn.id}
-              turn={turn}
-              modelExpected={coach === 'model'}
-              onRetry={() => conversation.retry(turn)}
-              onReport={() => onReport(turn.id)}
-              card={
-                turn === flagged && (
-                  <View ref={card} collapsable={false}>
-                    <CrisisCard kind={turn.riskKind ?? 'suicide'} />
-                  </View>
-                )
-              }
-            />
-          ))}
-          {turns.some((turn) => turn.unanswered === 'waiting') && <TypingBubble />}
-        </View>
-        <NextSteps last={last} toolReport={toolReport} onSay={onSay} />
-      </View>
-    </ScrollView>
+      />
+      <SpokenReply last={last} />
+    </View>
   );
 }

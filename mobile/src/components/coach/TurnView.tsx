@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
+import { CrisisCard } from '@/components/safety/CrisisCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -19,23 +20,26 @@ const PROBLEMS = {
 type TurnViewProps = {
   turn: Turn;
   /** The crisis card, between the message and its reply. */
-  card: ReactNode;
+  hasCard: boolean;
   /** Says so when the built-in coach answered in the model's place. */
   modelExpected: boolean;
-  onRetry: () => void;
-  onReport: () => void;
+  onRetry: (turn: Turn) => void;
+  onReport: (id: string) => void;
+  /** Measures everything from the card down. */
+  onAnswerLayout: ViewProps['onLayout'];
 };
 
-export function TurnView({
+export const TurnView = memo(function TurnView({
   turn,
-  card,
+  hasCard,
   modelExpected,
   onRetry,
   onReport,
+  onAnswerLayout,
 }: TurnViewProps): ReactElement {
   const { text, reply, unanswered } = turn;
   return (
-    <View className="gap-3">
+    <View className="gap-3 pb-3">
       <Bubble mine text={text} />
       {unanswered && unanswered !== 'waiting' && (
         <View className="-mt-2 flex-row flex-wrap items-center justify-end gap-x-3">
@@ -43,29 +47,33 @@ export function TurnView({
             {PROBLEMS[unanswered]}
           </Text>
           {unanswered !== 'too-long' && (
-            <TextButton label="Retry" icon="refresh" onPress={onRetry} />
+            <TextButton label="Retry" icon="refresh" onPress={() => onRetry(turn)} />
           )}
         </View>
       )}
-      {card}
-      {reply && (
-        <View className="flex-row items-end">
-          <Bubble text={reply.text} />
-          <Touchable
-            role="button"
-            label="Report this reply"
-            onPress={onReport}
-            className="items-center justify-center"
-          >
-            <Icon name="flag-outline" tone="muted" size={16} />
-          </Touchable>
+      {(hasCard || reply) && (
+        <View className="gap-3" onLayout={onAnswerLayout}>
+          {hasCard && <CrisisCard kind={turn.riskKind ?? 'suicide'} />}
+          {reply && (
+            <View className="flex-row items-end">
+              <Bubble text={reply.text} />
+              <Touchable
+                role="button"
+                label="Report this reply"
+                onPress={() => onReport(turn.id)}
+                className="items-center justify-center"
+              >
+                <Icon name="flag-outline" tone="muted" size={16} />
+              </Touchable>
+            </View>
+          )}
+          {modelExpected && reply?.answeredBy === 'built-in' && (
+            <Text variant="small" tone="muted" className="-mt-2">
+              A scripted reply from the built-in coach
+            </Text>
+          )}
         </View>
-      )}
-      {modelExpected && reply?.answeredBy === 'built-in' && (
-        <Text variant="small" tone="muted" className="-mt-2">
-          A scripted reply from the built-in coach
-        </Text>
       )}
     </View>
   );
-}
+});

@@ -20,14 +20,19 @@ export interface CoachLink extends Observable {
 export type Unanswered = 'waiting' | 'failed' | 'offline' | 'too-long' | 'too-fast';
 
 /** A member's message and what came of it. */
-export type Turn = CoachExchange & { unanswered?: Unanswered };
+export type Turn = CoachExchange & {
+  unanswered?: Unanswered;
+  /** On the oldest turn of a page: the cursor of the page before it. */
+  olderCursor?: string;
+};
 
 export interface Thread {
   /** Oldest first. */
   turns: readonly Turn[];
   /** The turn that carries the crisis card. */
   flagged: Turn | undefined;
-  history: 'loading' | 'loaded' | 'failed';
+  /** `opening` is the moment before anything is known of earlier messages. */
+  history: 'opening' | 'loading' | 'loaded' | 'failed';
   olderCursor: string | null;
   /** Null for a subscriber, and until the server has said. */
   remaining: number | null;
@@ -41,6 +46,7 @@ export interface Conversation extends Observable {
   start(onLimit: (text: string) => void): () => void;
   /** Screens first. False when the words were not taken, and so belong in the field still. */
   say(text: string): boolean;
+  /** Moves the turn to the end, where the server will put it. */
   retry(turn: Turn): void;
   /** Never rejects: a failure shows in `history`. */
   refresh(): Promise<void>;

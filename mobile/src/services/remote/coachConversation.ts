@@ -6,27 +6,42 @@ import type { Member } from '../contracts/auth';
 import type { CoachLink, Conversation, Thread, Turn, Unanswered } from '../contracts/coach';
 import type { Slot } from '../contracts/deviceValues';
 import { createSignal } from '../support/signal';
-import { ignore } from '../support/turns';
-import { latestFlagged, withPage, withServerCopy, worthKeeping } from './coachTurns';
+import { coalesce, ignore } from '../support/turns';
+import {
+  copyOf,
+  latestFlagged,
+  stampAfter,
+  turnsOf,
+  withServerCopy,
+  withTurns,
+  worthKeeping,
+  type ThreadCopy,
+} from './coachTurns';
 
 const REPLY_WITHIN_MS = 30_000;
+const FIRST_PAGE_WAIT_MS = 700;
 const EXCERPT_LENGTH = 200;
 const MESSAGES = '/coach/messages';
 const KEPT_TURNS: Slot<Turn[]> = { key: 'coach-turns-1', empty: [] };
+const COPY: Slot<ThreadCopy | null> = { key: 'coach-thread-1', empty: null };
 
 export function createConversation(
-  { api, values, account }: Pick<Member, 'api' | 'values' | 'account'>,
+  { api, values, cache, account }: Pick<Member, 'api' | 'values' | 'cache' | 'account'>,
   link: CoachLink,
   newId: () => string,
 ): Conversation {
   const changed = createSignal();
   const deadlines = new Map<string, ReturnType<typeof setTimeout>>();
-  /** Grows with each refresh and clearing, so that a stale page is dropped. */
+  /** Messages that a socket took and has not answered. */
+  const underWay = new Set<string>();
+  /** Grows with each clearing, so that a stale page is dropped. */
   let edition = 0;
+  let wholeUntil: string | null = null;
+  let opened = Promise.resolve();
   let thread: Thread = {
     turns: values.get(KEPT_TURNS),
     flagged: latestFlagged(values.get(KEPT_TURNS)),
-    history: 'loading',
+    history: 'opening',
     olderCursor: null,
     remaining: null,
     coach: null,
@@ -34,65 +49,116 @@ export function createConversation(
 
   function update(change: Partial<Thread>): void {
     thread = { ...thread, ...change, flagged: latestFlagged(change.turns ?? thread.turns) };
-    if (change.turns) values.set(KEPT_TURNS, worthKeeping(change.turns)).catch(ignore);
+    const kept = change.turns && worthKeeping(change.turns);
+    if (kept && JSON.stringify(kept) !== JSON.stringify(values.get(KEPT_TURNS))) {
+      values.set(KEPT_TURNS, kept).catch(ignore);
+    }
     changed.emit();
+  }
+
+  const keepCopy = coalesce(async () => {
+    await opened;
+    const { turns, olderCursor } = thread;
+    await cache.write(COPY, copyOf({ turns, olderCursor, wholeUntil }));
+  });
+
+  async function openCopy(): Promise<void> {
+    const copy = await cache.read(COPY);
+    if (!copy) {
+      // A moment for the server to answer, so that a greeting does not flash before a long thread.
+      const giveUp = () => thread.history === 'opening' && update({ history: 'loading' });
+      return void setTimeout(giveUp, FIRST_PAGE_WAIT_MS);
+    }
+    wholeUntil = copy.wholeUntil;
+    const turns = withTurns(thread.turns, copy.turns);
+    update({ turns, olderCursor: copy.olderCursor, history: 'loading' });
   }
 
   function revise(id: string, change: (turn: Turn) => Turn): void {
     update({ turns: thread.turns.map((turn) => (turn.id === id ? change(turn) : turn)) });
   }
 
-  function mark(id: string, unanswered: Unanswered): void {
+  function stopWaiting(id: string): void {
     clearTimeout(deadlines.get(id));
     deadlines.delete(id);
+    underWay.delete(id);
+  }
+
+  function mark(id: string, unanswered: Unanswered): void {
+    stopWaiting(id);
     revise(id, (turn) => (turn.reply ? turn : { ...turn, unanswered }));
   }
 
-  async function transmit({ id, text, flaggedRisk, riskKind }: Turn): Promise<void> {
-    mark(id, 'waiting');
-    deadlines.set(
-      id,
-      setTimeout(() => mark(id, 'failed'), REPLY_WITHIN_MS),
-    );
-    link.tryNow();
+  async function send({ id, text, flaggedRisk, riskKind }: Turn): Promise<void> {
     const risk = riskKind ? { flaggedRisk, riskKind } : {};
-    if (!(await link.send({ type: 'user_message', id, text, ...risk }))) mark(id, 'offline');
+    if (await link.send({ type: 'user_message', id, text, ...risk })) underWay.add(id);
+    else mark(id, 'offline');
   }
 
-  async function refresh(): Promise<void> {
-    const mine = ++edition;
-    // The server's word replaces these, since another phone may have cleared them.
-    const settled = new Set(thread.turns.filter((turn) => turn.reply).map((turn) => turn.id));
-    const { remaining: remainingBefore } = thread;
+  /** Puts the turn last, in place of any earlier try of it. */
+  function append(turn: Omit<Turn, 'createdAt'>): void {
+    const others = thread.turns.filter(
+      (one) => one.id !== turn.id && one.unanswered !== 'too-long',
+    );
+    const added = { ...turn, createdAt: stampAfter(others, Date.now()) };
+    update({ turns: [...others, added] });
+    if (turn.unanswered !== 'waiting') return;
+    stopWaiting(turn.id);
+    deadlines.set(
+      turn.id,
+      setTimeout(() => mark(turn.id, 'failed'), REPLY_WITHIN_MS),
+    );
+    link.tryNow();
+    void send(added);
+  }
+
+  const refresh = coalesce(async () => {
+    await opened;
+    const mine = edition;
+    const { turns: before, remaining: remainingBefore } = thread;
     try {
-      const { exchanges, next, remaining, coach } = await api.call<CoachPage>('GET', MESSAGES);
+      const page = await api.call<CoachPage>('GET', MESSAGES);
       if (mine !== edition) return;
-      for (const { id } of exchanges) settled.delete(id);
+      const listed = new Set(page.exchanges.map(({ id }) => id));
+      // Unless the page joins on to what is held, another phone may have cleared that or added to it.
+      const joins = page.next !== null && wholeUntil !== null && listed.has(wholeUntil);
+      const stale = new Set(
+        joins ? [] : before.filter(({ id, reply }) => reply && !listed.has(id)).map(({ id }) => id),
+      );
+      wholeUntil = page.exchanges[0]?.id ?? null;
       update({
-        turns: withPage(
-          thread.turns.filter((turn) => !settled.has(turn.id)),
-          exchanges,
+        turns: withTurns(
+          thread.turns.filter(({ id }) => !stale.has(id)),
+          turnsOf(page),
         ),
         history: 'loaded',
-        olderCursor: next,
-        remaining: thread.remaining === remainingBefore ? remaining : thread.remaining,
-        coach,
+        olderCursor: joins ? thread.olderCursor : page.next,
+        remaining: thread.remaining === remainingBefore ? page.remaining : thread.remaining,
+        coach: page.coach,
       });
+      void keepCopy();
     } catch {
-      if (mine === edition && thread.history === 'loading') update({ history: 'failed' });
+      if (mine === edition && thread.history !== 'loaded') update({ history: 'failed' });
     }
-  }
+  });
 
   function hear(frame: ServerFrame, onLimit: (text: string) => void): void {
     if (frame.type === 'ready') {
       update({ coach: frame.coach, remaining: frame.remaining });
+      // The last socket died with these. The server answers and charges each id once.
+      const lost = thread.turns.filter(
+        (turn) => underWay.has(turn.id) && turn.unanswered === 'waiting',
+      );
+      lost.forEach((turn) => void send(turn));
       void refresh();
     } else if (frame.type === 'coach_message') {
       const { id, text, suggestions, action, answeredBy, flaggedRisk, riskKind } = frame;
       const reply = { text, suggestions, action, answeredBy };
       if (flaggedRisk) account.raiseCrisisFlag();
+      stopWaiting(id);
       revise(id, (turn) => withServerCopy(turn, { ...turn, flaggedRisk, riskKind, reply }));
       update({ remaining: frame.remaining });
+      void keepCopy();
     } else if (frame.type === 'error') {
       const turn = thread.turns.find(({ id }) => id === frame.id);
       if (!turn || turn.reply) return;
@@ -111,17 +177,14 @@ export function createConversation(
       link.tryNow();
       return false;
     }
-    const turn: Turn = {
+    append({
       id: newId(),
       text: tooLong ? `${text.slice(0, EXCERPT_LENGTH)}…` : text,
       flaggedRisk: verdict.flagged,
       riskKind: verdict.flagged ? verdict.kind : null,
-      createdAt: new Date().toISOString(),
       reply: null,
       unanswered: tooLong ? 'too-long' : 'waiting',
-    };
-    update({ turns: [...thread.turns.filter((one) => one.unanswered !== 'too-long'), turn] });
-    if (!tooLong) void transmit(turn);
+    });
     return !tooLong;
   }
 
@@ -131,8 +194,12 @@ export function createConversation(
     link,
     say,
     refresh,
-    retry: (turn) => void transmit(turn),
+    retry({ id }) {
+      const turn = thread.turns.find((one) => one.id === id);
+      if (turn && !turn.reply) append({ ...turn, unanswered: 'waiting' });
+    },
     start(onLimit) {
+      opened = openCopy();
       const close = link.open((frame) => hear(frame, onLimit));
       return () => {
         edition += 1;
@@ -141,16 +208,21 @@ export function createConversation(
       };
     },
     async loadOlder() {
-      if (!thread.olderCursor) return;
+      const { olderCursor } = thread;
+      if (!olderCursor) return;
       const mine = edition;
-      const path = `${MESSAGES}?before=${encodeURIComponent(thread.olderCursor)}`;
-      const { exchanges, next } = await api.call<CoachPage>('GET', path);
-      if (mine === edition) update({ turns: withPage(thread.turns, exchanges), olderCursor: next });
+      const path = `${MESSAGES}?before=${encodeURIComponent(olderCursor)}`;
+      const page = await api.call<CoachPage>('GET', path);
+      if (mine !== edition || olderCursor !== thread.olderCursor) return;
+      update({ turns: withTurns(thread.turns, turnsOf(page)), olderCursor: page.next });
+      void keepCopy();
     },
     async clear() {
-      await api.call('DELETE', MESSAGES);
+      await Promise.all([api.call('DELETE', MESSAGES), opened]);
       edition += 1;
+      wholeUntil = null;
       update({ turns: [], olderCursor: null, history: 'loaded' });
+      await keepCopy();
     },
     report: (id) => api.call('POST', `${MESSAGES}/${id}/report`),
   };

@@ -140,9 +140,11 @@ export function createCoachLink(
       };
     },
     async send(frame) {
-      if (status === 'connecting') await handshake();
+      if (dialling || status === 'connecting') await handshake();
       if (status !== 'open' || !socket) return false;
       socket.send(JSON.stringify(frame));
+      // On a poor signal a socket can be dead and look open. This finds out in time to send again.
+      ping();
       return true;
     },
   };

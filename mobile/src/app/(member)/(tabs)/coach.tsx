@@ -8,6 +8,7 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useCoach } from '@/hooks/coach/useCoach';
 import { useToolReport } from '@/hooks/coach/useToolReport';
+import { notify } from '@/lib/notify';
 
 export default function CoachRoute(): ReactElement {
   const { conversation, thread, offline } = useCoach();
@@ -18,6 +19,7 @@ export default function CoachRoute(): ReactElement {
   function say(text: string): boolean {
     const taken = conversation.say(text);
     if (taken && toolReport) router.setParams({ afterSession: undefined });
+    if (!taken && offline) notify('Not sent: no connection. Your words are kept.');
     return taken;
   }
 
@@ -36,13 +38,15 @@ export default function CoachRoute(): ReactElement {
       }
       footer={<Composer offline={offline} remaining={thread.remaining} onSay={say} />}
     >
-      <ThreadView
-        conversation={conversation}
-        thread={thread}
-        toolReport={toolReport}
-        onSay={say}
-        onReport={setReportedId}
-      />
+      {(thread.history !== 'opening' || thread.turns.length > 0) && (
+        <ThreadView
+          conversation={conversation}
+          thread={thread}
+          toolReport={toolReport}
+          onSay={say}
+          onReport={setReportedId}
+        />
+      )}
       {clearing && (
         <CoachDialog
           kind="clear"
