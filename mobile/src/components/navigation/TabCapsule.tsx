@@ -11,6 +11,7 @@ const TABS: readonly { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Home', icon: 'home-outline' },
   { route: 'coach', label: 'Coach', icon: 'chatbubble-ellipses-outline' },
   { route: 'learn', label: 'Learn', icon: 'book-outline' },
+  { route: 'community', label: 'Community', icon: 'people-outline' },
 ];
 
 export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -19,7 +20,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
   return (
     <View
       role="tablist"
-      className="absolute w-[92%] max-w-[300px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2"
+      className="absolute w-[92%] max-w-[380px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2"
       style={{ bottom: insets.bottom + 10 }}
     >
       {TABS.map(({ route, label, icon }) => {

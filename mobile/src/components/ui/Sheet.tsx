@@ -1,0 +1,81 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PHONE_WIDTH } from '@/design-system/shape';
+
+import { RoundButton } from './RoundButton';
+import { Heading } from './Text';
+
+const TALLEST_SHARE = 0.9;
+const SLIDE = { duration: 200 };
+
+type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+
+/**
+ * Render it only while it is open. The modal keeps focus and screen readers inside it, and brings
+ * Escape and Android's back button. A swipe down or a tap outside closes it too.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 items-center bg-scrim">
+        <GestureHandlerRootView style={{ flex: 1, width: '100%', maxWidth: PHONE_WIDTH }}>
+          <View
+            className="flex-1"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <BottomSheet
+            enablePanDownToClose
+            onClose={onClose}
+            animationConfigs={SLIDE}
+            maxDynamicContentSize={(height - top) * TALLEST_SHARE}
+            // The library's own parts call themselves sliders, and hide their content from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={Ground}
+            handleComponent={Handle}
+          >
+            <BottomSheetScrollView>
+              <View
+                className="gap-3 px-5"
+                style={{ paddingBottom: bottom + 20 }}
+                onAccessibilityEscape={onClose}
+              >
+                <View className="flex-row items-center gap-3">
+                  <Heading className="flex-1">{title}</Heading>
+                  <RoundButton ground="page" icon="close" label="Close" onPress={onClose} />
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </View>
+    </Modal>
+  );
+}
+
+function Ground(): ReactElement {
+  return <View className="absolute inset-0 rounded-t-sheet bg-card" />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
