@@ -2,6 +2,7 @@ import { HOUSE_RULES, TOPIC_LABELS } from '@companion/core/content/community';
 import { TOPICS } from '@companion/core/model/community';
 import { LIMITS } from '@companion/core/model/limits';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -44,17 +45,20 @@ export function ComposeFields({ form, problem }: ComposeFieldsProps): ReactEleme
           className="min-h-32"
         />
         {type === 'post' && (
-          <ChipRow role="radiogroup" label="Topic">
-            {TOPICS.map((topic) => (
-              <Chip
-                key={topic}
-                role="radio"
-                label={TOPIC_LABELS[topic]}
-                selected={topic === draft.topic}
-                onPress={() => change({ topic })}
-              />
-            ))}
-          </ChipRow>
+          <View className="gap-1.5">
+            <Text variant="lead">Topic</Text>
+            <ChipRow role="radiogroup" label="Topic">
+              {TOPICS.map((topic) => (
+                <Chip
+                  key={topic}
+                  role="radio"
+                  label={TOPIC_LABELS[topic]}
+                  selected={topic === draft.topic}
+                  onPress={() => change({ topic })}
+                />
+              ))}
+            </ChipRow>
+          </View>
         )}
         <ListRow
           icon="eye-off-outline"

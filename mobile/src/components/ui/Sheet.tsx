@@ -39,6 +39,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <BottomSheet
             enablePanDownToClose
             onClose={onClose}
+            // Room for over-dragging lies off screen, and a browser scrolls into it when focus arrives.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             animationConfigs={SLIDE}
             maxDynamicContentSize={(height - top) * TALLEST_SHARE}
             // The library's own parts call themselves sliders, and hide their content from VoiceOver.

@@ -1,6 +1,7 @@
 import type { Item, ReactionKind, ReportReason } from '@companion/core/model/community';
 import { withReaction } from '@companion/core/rules/community';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { notify, notifyFailure } from '@/lib/notify';
@@ -57,6 +58,11 @@ export function useItemAction(
 ): { act: (action: ItemAction) => void; busy: boolean; error: Error | null } {
   const { api } = useMember();
   const queries = useQueryClient();
+  const onScreen = useRef(true);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
   const path = `/community/items/${item.id}`;
   const dropIt = (): Promise<void> => dropItems(queries, ({ id }) => id === item.id);
 
@@ -84,6 +90,10 @@ export function useItemAction(
         notifyFailure(failure);
         return dropIt();
       }),
+    onError(failure) {
+      // The sheet shows it, unless it was closed while the request was on its way.
+      if (!onScreen.current) notifyFailure(failure);
+    },
   });
   return { act: (action) => mutate(action, { onSuccess: onDone }), busy: isPending, error };
 }
