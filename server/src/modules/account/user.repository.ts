@@ -3,6 +3,8 @@ import type { ProfileChange, Role } from '@companion/core/model/account';
 import type { Database } from '../../database/database';
 import { UserEntity } from './user.entity';
 
+const DELETION_LOCK = 7_310_009;
+
 export class UserRepository {
   constructor(private readonly database: Database) {}
 
@@ -46,6 +48,8 @@ export class UserRepository {
   /** Runs `first`, then deletes the user, in one transaction during which nothing can refer to them anew. */
   remove(id: string, first: () => Promise<void>): Promise<void> {
     return this.database.transaction(async () => {
+      // Deletions take turns: each changes rows that refer to other accounts, so two could deadlock.
+      await this.database.query('SELECT pg_advisory_xact_lock($1)', [DELETION_LOCK]);
       const locked = await this.database.query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [
         id,
       ]);

@@ -65,8 +65,8 @@ export class ItemRepository {
 
   /** For account deletion, inside its transaction. Reactions and reports go with the user's row. */
   async eraseAuthor(userId: string): Promise<void> {
-    // Every row that the deletion will touch, in one order, so that two deletions cannot deadlock.
-    // Newest first takes a comment before its post, as the counting trigger does.
+    // Holds every row that the deletion will touch. Newest first takes a comment before its post, as
+    // the counting trigger does, so the two cannot deadlock.
     await this.database.query(
       `SELECT FROM community_items WHERE id IN (
          SELECT id FROM community_items WHERE user_id = $1

@@ -59,29 +59,38 @@ test('a shown item leaves the queue with its last reporter, unless it was flagge
   expect(await inQueue(moderator, flagged)).toBeDefined();
 });
 
-test('members who leave together, while still writing, leave nothing and break nothing', async () => {
-  const crowd = await atOnce(5, () => server.signInSubscriber());
-  const ids = await atOnce(5, (index) => newPost(crowd[index]));
-  await Promise.all(crowd.flatMap((member) => ids.map((id) => heart(member, id))));
-  const answers = await Promise.all(
-    crowd.flatMap((member, index) => {
-      const next = ids[(index + 1) % ids.length];
-      return [
-        sendComment(member, next),
-        report(member, next),
-        member.delete('/account'),
-        member.put(`/community/posts/${next}/reactions/hug`),
-        member.post(`/community/items/${next}/block`),
-      ];
-    }),
-  );
-  expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
-  for (const id of ids) {
-    const { post, items } = (await other.get(`/community/posts/${id}`)).data;
-    expect(post).toMatchObject({ commentCount: items.length, reactions: { heart: 0, hug: 0 } });
-    expect([post, ...items].filter(({ body }) => body !== '')).toEqual([]);
-  }
-});
+test.each([1, 2, 3, 4])(
+  'members who leave together, still writing, break nothing (%i)',
+  async () => {
+    const crowd = await atOnce(5, () => server.signInSubscriber());
+    const ids = await atOnce(5, (index) => newPost(crowd[index]));
+    await Promise.all(crowd.flatMap((member) => ids.map((id) => heart(member, id))));
+    // Taking back a second reaction makes PostgreSQL check the post's author, who is leaving too.
+    await Promise.all(
+      crowd.flatMap((member) =>
+        ids.map((id) => member.put(`/community/posts/${id}/reactions/strength`)),
+      ),
+    );
+    const answers = await Promise.all(
+      crowd.flatMap((member, index) => {
+        const next = ids[(index + 1) % ids.length];
+        return [
+          sendComment(member, next),
+          report(member, next),
+          member.delete('/account'),
+          member.put(`/community/posts/${next}/reactions/hug`),
+          member.post(`/community/items/${next}/block`),
+        ];
+      }),
+    );
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+    for (const id of ids) {
+      const { post, items } = (await other.get(`/community/posts/${id}`)).data;
+      expect(post).toMatchObject({ commentCount: items.length, reactions: { heart: 0, hug: 0 } });
+      expect([post, ...items].filter(({ body }) => body !== '')).toEqual([]);
+    }
+  },
+);
 
 test('the export holds what they wrote and chose, and nothing of anyone else', async () => {
   const theirs = await newPost(leaver, { body: 'My post' });
