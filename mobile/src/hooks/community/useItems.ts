@@ -1,6 +1,6 @@
 import type { Item, Page, Post, Thread, Topic } from '@companion/core/model/community';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { failedWith } from '@/services/contracts/api';
@@ -59,13 +59,16 @@ export function useThread(postId: string): ItemList {
       return { items: [], cursor: null };
     }
   });
+  const fromFeed = useKnownPost(postId);
   if (thread.known) return thread.items[0]?.type === 'post' ? thread : { ...thread, items: [] };
-  const fromFeed = findPost(queries, postId);
   return { ...thread, items: fromFeed ? [fromFeed] : [] };
 }
 
 /** The post if a list has it, without asking the server. */
 export function useKnownPost(postId: string | undefined): Post | undefined {
   const queries = useQueryClient();
-  return postId ? findPost(queries, postId) : undefined;
+  return useSyncExternalStore(
+    (listener) => queries.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    () => (postId ? findPost(queries, postId) : undefined),
+  );
 }
