@@ -1,11 +1,11 @@
 import type { LessonCard } from '@companion/core/model/lesson';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LessonPicture } from '@/components/illustrations/LessonPicture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading, Text } from '@/components/ui/Text';
+import { openScreen } from '@/lib/navigation';
 
 import { Page } from './Page';
 
@@ -25,7 +25,7 @@ export function CardPage({ card, title }: { card: LessonCard; title?: string }):
             kind="second"
             icon="help-buoy-outline"
             label="Get help now"
-            onPress={() => router.navigate('/help')}
+            onPress={() => openScreen('/help')}
           />
         )}
       </Card>

@@ -1,5 +1,4 @@
 import type { Lesson, PlanPractice } from '@companion/core/model/lesson';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { PlanLineForm } from '@/components/plan/PlanLineForm';
@@ -8,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Heading, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { openScreen } from '@/lib/navigation';
 
 export function PracticeCard({ lesson: { id, practice } }: { lesson: Lesson }): ReactElement {
   return (
@@ -20,7 +20,7 @@ export function PracticeCard({ lesson: { id, practice } }: { lesson: Lesson }): 
           kind="second"
           icon="play-outline"
           label="Practise for two minutes"
-          onPress={() => router.navigate(`/urge/practice?tool=${practice.toolId}`)}
+          onPress={() => openScreen(`/urge/practice?tool=${practice.toolId}`)}
         />
       )}
       {practice.kind === 'reflection' && (
@@ -28,7 +28,7 @@ export function PracticeCard({ lesson: { id, practice } }: { lesson: Lesson }): 
           kind="second"
           icon="create-outline"
           label="Write a reflection"
-          onPress={() => router.navigate(`/reflection?lessonId=${id}`)}
+          onPress={() => openScreen(`/reflection?lessonId=${id}`)}
         />
       )}
     </Card>
@@ -55,7 +55,7 @@ function PlanLine({
       />
       {added && (
         <Notice icon="checkmark-circle-outline" text="Added to your plan.">
-          <TextButton label="See my plan" tone="onCalm" onPress={() => router.navigate('/plan')} />
+          <TextButton label="See my plan" tone="onCalm" onPress={() => openScreen('/plan')} />
         </Notice>
       )}
     </>

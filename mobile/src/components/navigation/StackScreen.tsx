@@ -20,7 +20,7 @@ type StackScreenProps = ScreenBodyProps & {
 export function StackScreen({
   title,
   onBack = goBack,
-  actions = <HelpButton />,
+  actions,
   ...body
 }: StackScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -33,7 +33,7 @@ export function StackScreen({
         >
           {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
           <ScreenTitle title={title} size={26} />
-          {actions}
+          {actions === undefined ? <HelpButton /> : actions}
         </View>
         <ScreenBody bottomRoom={bottom} {...body} />
       </AboveKeyboard>

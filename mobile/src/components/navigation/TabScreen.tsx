@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useTabBarRoom } from '@/hooks/ui/useTabBarRoom';
+import { openScreen } from '@/lib/navigation';
 
 import { HelpButton } from './HelpButton';
 import { AboveKeyboard, ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -30,7 +30,7 @@ export function TabScreen({ title, action, ...body }: TabScreenProps): ReactElem
             <RoundButton
               label="Profile"
               icon="person-outline"
-              onPress={() => router.navigate('/settings')}
+              onPress={() => openScreen('/settings')}
             />
           )}
         </View>

@@ -5,6 +5,7 @@ import type { LineRole } from '@companion/core/safety/crisisLines/types';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { Later } from '@/components/ui/Later';
 import { Heading, Text } from '@/components/ui/Text';
 import { useCrisisCountry } from '@/hooks/safety/useCrisisCountry';
 
@@ -50,11 +51,14 @@ export function CrisisResources({ kind }: { kind?: RiskKind }): ReactElement {
           )
         );
       })}
-      <DirectoryLink />
-      {!kind && <Text tone="muted">{NOBODY_IS_WATCHING}</Text>}
-      {WARNING_SIGNS.map((list) => (
-        <WarningSigns key={list.title} list={list} />
-      ))}
+      <Later>
+        {' '}
+        <DirectoryLink />
+        {!kind && <Text tone="muted">{NOBODY_IS_WATCHING}</Text>}
+        {WARNING_SIGNS.map((list) => (
+          <WarningSigns key={list.title} list={list} />
+        ))}
+      </Later>{' '}
     </>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that wraps it
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 import { classNames } from '@/lib/classNames';
 
@@ -10,8 +10,7 @@ export type TouchableProps = Omit<PressableProps, 'role' | 'aria-label'> & {
   label: string;
 };
 
-/** Everything that can be tapped: named, at least 44 points, and visibly pressed. */
-export function Touchable({ label, className, disabled, ...props }: TouchableProps): ReactElement {
+const Face = memo(function Face({ label, className, disabled, ...props }: TouchableProps) {
   return (
     <Pressable
       aria-label={label}
@@ -24,4 +23,15 @@ export function Touchable({ label, className, disabled, ...props }: TouchablePro
       {...props}
     />
   );
+});
+
+/** Everything that can be tapped: named, at least 44 points, and visibly pressed. */
+export function Touchable({ onPress, ...face }: TouchableProps): ReactElement {
+  // A new handler alone draws nothing, so choosing one of forty chips does not redraw the rest.
+  const handler = useRef(onPress);
+  useLayoutEffect(() => {
+    handler.current = onPress;
+  });
+  const press = useCallback((event: GestureResponderEvent) => handler.current?.(event), []);
+  return <Face {...face} onPress={press} />;
 }

@@ -24,8 +24,9 @@ export function useSessionScreen(): SessionScreen {
   const [shown, setShown] = useState(running);
   if (running && running !== shown) setShown(running);
 
+  // A tap is drawn before the next stage, or the next screen, is built.
+  const session = useDeferredValue(shown);
   const id = shown?.id;
-  // The answer just given is drawn before the next screen is built.
   const isOver = useDeferredValue(running === null);
   useFocusEffect(
     useCallback(() => {
@@ -50,5 +51,5 @@ export function useSessionScreen(): SessionScreen {
     apply({ type: 'leave' });
   }
 
-  return { session: shown, send, leaveForCoach };
+  return { session, send, leaveForCoach };
 }

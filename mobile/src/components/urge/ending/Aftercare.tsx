@@ -3,7 +3,6 @@ import {
   EMERGENCY_SIGNS,
   SAME_DAY_ADVICE,
 } from '@companion/core/content/urge/aftercare';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,13 +13,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { openScreen } from '@/lib/navigation';
 
 import { NextMealChoice } from '../NextMealChoice';
 import { Spoken } from '../Spoken';
 import type { EndingProps } from './endingProps';
 
 function openMedicalHelp(): void {
-  router.navigate('/help?kind=medical');
+  openScreen('/help?kind=medical');
 }
 
 function WarningSigns({ onBack, onNone }: { onBack: () => void; onNone: () => void }) {

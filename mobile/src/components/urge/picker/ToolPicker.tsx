@@ -2,12 +2,13 @@ import { TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
 import { URGE_HINTS } from '@companion/core/content/urge/reasons';
 import { LIMITS } from '@companion/core/model/limits';
 import { URGE_TYPES } from '@companion/core/model/records';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Later } from '@/components/ui/Later';
 import { Slider } from '@/components/ui/Slider';
 import { Heading, Text } from '@/components/ui/Text';
 import type { UrgePicker } from '@/hooks/urge/useUrgePicker';
@@ -25,8 +26,6 @@ const HUNGER_ANSWERS = [
 
 export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
   const { urgeType, intensity, hunger, toolId, minutes, answer } = picker;
-  // The questions and Start are drawn first, and the rest a moment later.
-  const settled = useDeferredValue(true, false);
   return (
     <StackScreen
       title="Right now"
@@ -78,7 +77,9 @@ export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
         )}
       </Card>
 
-      {settled && <ToolOptions picker={picker} />}
+      <Later>
+        <ToolOptions picker={picker} />
+      </Later>
     </StackScreen>
   );
 }
