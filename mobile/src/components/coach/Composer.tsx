@@ -1,4 +1,5 @@
 import { LIMITS } from '@companion/core/model/limits';
+import { screenForRisk } from '@companion/core/safety/screenForRisk';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
@@ -10,10 +11,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsInCrisis, useIsSubscribed } from '@/hooks/account/useAccount';
 import { useCoachDraft } from '@/hooks/coach/useCoach';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import { classNames } from '@/lib/classNames';
 
 /** A browser's field does not grow by itself, so it is given more room past about one line. */
 const ONE_LINE = 28;
+
+/** Loads the risk model while the keyboard rises, so that Send does not wait for it. */
+function prepareScreening(): void {
+  void afterNextFrame().then(() => screenForRisk('Hello'));
+}
 
 type ComposerProps = {
   offline: boolean;
@@ -54,6 +61,7 @@ export function Composer({ offline, remaining, onSay }: ComposerProps): ReactEle
           textAlignVertical="top"
           value={draft}
           onChangeText={setDraft}
+          onFocus={prepareScreening}
           className={classNames(
             'min-w-0 flex-1 rounded-card border border-outline bg-field px-4 py-[11px] font-body text-base text-ink',
             'max-h-28 min-h-12',

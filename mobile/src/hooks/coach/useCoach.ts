@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
@@ -33,9 +33,13 @@ export function useCoach(): { conversation: Conversation; thread: Thread; offlin
   );
   useFocusEffect(useCallback(() => void conversation.refresh(), [conversation]));
 
+  const latest = useSyncExternalStore(conversation.subscribe, () => conversation.thread());
+  // Send is answered first, by the emptied field, and the thread is drawn next.
+  const drawn = useDeferredValue(latest);
+
   return {
     conversation,
-    thread: useSyncExternalStore(conversation.subscribe, () => conversation.thread()),
+    thread: drawn.history === 'opening' ? latest : drawn,
     offline: useSyncExternalStore(link.subscribe, () => link.status() === 'offline'),
   };
 }

@@ -1,8 +1,8 @@
 import type { Instant } from '@companion/core/model/time';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { useIsDrawn } from '@/hooks/records/useIsDrawn';
 import { useAllRecords, useFullHistory } from '@/hooks/records/useRecords';
-import { afterNextFrame } from '@/lib/afterNextFrame';
 import type { StoredRecord } from '@/services/contracts/records';
 
 /** Laying out thousands of rows at once would hold up a tap, so the list grows as it is scrolled. */
@@ -44,14 +44,14 @@ export function useHistory(): History {
   const complete = useFullHistory();
   const sessions = useAllRecords('urge-session');
   const reflections = useAllRecords('reflection');
-  const [count, setCount] = useState(FIRST_FRAME);
-  useEffect(() => void afterNextFrame().then(() => setCount(STRETCH)), []);
+  const [wanted, setWanted] = useState(STRETCH);
+  const count = useIsDrawn() ? wanted : FIRST_FRAME;
   const entries = useMemo(
     () => interleaved(sessions, reflections, count),
     [sessions, reflections, count],
   );
   const showMore = (): void => {
-    if (count >= STRETCH && entries.length === count) setCount(count + STRETCH);
+    if (entries.length === wanted) setWanted(wanted + STRETCH);
   };
   return { entries, complete, showMore };
 }

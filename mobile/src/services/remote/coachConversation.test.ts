@@ -89,6 +89,13 @@ test('offline, a flagged message outlives a relaunch and is not sent by itself',
   expect(relaunched.sent).toEqual([]);
 });
 
+test('a double tap sends one message', () => {
+  const { chat, sent } = phone();
+  chat.say('I want to binge');
+  chat.say('I want to binge');
+  expect(sent).toHaveLength(1);
+});
+
 test('screening comes before the length limit', () => {
   const { chat, sent } = phone();
   expect(chat.say(`${RISKY}. ${'and so on '.repeat(500)}`)).toBe(false);

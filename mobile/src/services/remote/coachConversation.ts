@@ -170,6 +170,9 @@ export function createConversation(
   }
 
   function say(text: string): boolean {
+    const last = thread.turns.at(-1);
+    // A double tap must not spend two of the day's messages.
+    if (last?.unanswered === 'waiting' && last.text === text) return true;
     const verdict = screenForRisk(text);
     if (verdict.flagged) account.raiseCrisisFlag();
     const tooLong = text.length > LIMITS.coachMessage;

@@ -54,7 +54,7 @@ export function count(tally: Tally, entry: Entry | undefined, sign: 1 | -1): voi
   if (entry.deleted || entry.type === 'plan-item' || entry.type === 'preferences') return;
   const date = dateOfRecord(entry, madeAt(entry));
   const total = (tally.dates[date] ?? 0) + sign;
-  if (total > 0) tally.dates[date] = total;
+  if (total !== 0) tally.dates[date] = total;
   else delete tally.dates[date];
 }
 

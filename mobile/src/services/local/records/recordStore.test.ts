@@ -73,6 +73,14 @@ test('a save is stored while the older records are still being read', async () =
   expect(thoughtsOf(app)).toHaveLength(301);
 });
 
+test('the active dates follow a save and a deletion before either is stored', async () => {
+  const { records } = await appWith(2);
+  void records.save('reflection', 'new', reflection('New'));
+  void records.remove('reflection', 'old-0');
+  expect([...records.activeDates()].sort()).toEqual(['2027-01-04', '2027-01-06']);
+  expect(records.unsyncedCount()).toBe(2);
+});
+
 test('reads keep their identity until they change', async () => {
   const { records } = await appWith(3);
   const [list, dates] = [records.list('reflection'), records.activeDates()];

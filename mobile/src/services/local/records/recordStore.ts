@@ -7,7 +7,7 @@ import { coalesce, ignore } from '../../support/turns';
 import type { Files, Vault } from '../vault';
 import { arrival, deletion, edit, keyOf, type Change, type Entry } from './changes';
 import type { Draft } from './draft';
-import { copyOf, count, type Tally } from './layout';
+import { count, type Tally } from './layout';
 import { revise } from './order';
 import { RecordFiles, type Reach } from './recordFiles';
 
@@ -239,17 +239,21 @@ export class DeviceRecords implements RecordStore {
 
   private summarise(): { unsynced: number; dates: ReadonlySet<LocalDate> } {
     if (this.summary.version === this.version) return this.summary;
-    const tally: Tally = copyOf(this.stored.head.tally);
+    // Only the difference is counted: a copy of years of dates would slow every save.
+    const { tally } = this.stored.head;
+    const change: Tally = { unsynced: 0, dates: {} };
     for (const key of this.waiting.keys()) {
-      count(tally, this.stored.find(key), -1);
-      count(tally, this.entry(key), 1);
+      count(change, this.stored.find(key), -1);
+      count(change, this.entry(key), 1);
     }
     const before = this.summary.dates;
-    const dates = Object.keys(tally.dates);
+    const dates = Object.keys(tally.dates)
+      .concat(Object.keys(change.dates).filter((date) => !(date in tally.dates)))
+      .filter((date) => (tally.dates[date] ?? 0) + (change.dates[date] ?? 0) > 0);
     const same = dates.length === before.size && dates.every((date) => before.has(date));
     this.summary = {
       version: this.version,
-      unsynced: tally.unsynced,
+      unsynced: tally.unsynced + change.unsynced,
       dates: same ? before : new Set(dates),
     };
     return this.summary;
