@@ -7,6 +7,7 @@ import { getMetadataArgsStorage } from 'routing-controllers';
 
 import { RECORD_TYPES } from '@companion/core/model/records';
 
+import { AWKWARD, badValue } from './testing/badValues';
 import { newRecordPath, SAMPLES } from './testing/sampleRecords';
 import { serverForSuite } from './testing/testServer';
 
@@ -23,32 +24,6 @@ const ROUTES = actions.map(({ type, target, route = '' }) => [
   (controllers.find((controller) => controller.target === target).route ?? '') + route,
 ]);
 
-const AWKWARD = [
-  null,
-  '',
-  ' ',
-  '\0',
-  '\ud800',
-  -1,
-  1e308,
-  2 ** 31,
-  [],
-  [null],
-  [[]],
-  {},
-  { length: 1 },
-  { toString: 1 },
-  { then: 1 },
-  [{ constructor: 1 }],
-  JSON.parse('{"__proto__":{"role":"moderator"}}'),
-  "'; DROP TABLE users; --",
-  'x'.repeat(5000),
-  '0000-01-01T00:00:00Z',
-  '1970-01-01T00:00:00Z',
-  '9999-12-31T23:59:59-23:59',
-  '9999-12-31T23:59:59.999Z',
-  '2016-12-31T23:59:60Z',
-];
 const FIELDS = [
   'email',
   'code',
@@ -67,8 +42,10 @@ const FIELDS = [
   '__proto__',
   'toString',
 ];
-const value = fc.oneof(fc.constantFrom(...AWKWARD), fc.jsonValue({ maxDepth: 3 }));
-const body = fc.oneof(value, fc.dictionary(fc.constantFrom(...FIELDS), value, { maxKeys: 3 }));
+const body = fc.oneof(
+  badValue,
+  fc.dictionary(fc.constantFrom(...FIELDS), badValue, { maxKeys: 3 }),
+);
 const segment = fc.oneof(
   fc.uuid(),
   fc.constantFrom(...RECORD_TYPES, '%00', '%', '%ED%A0%80', '9'.repeat(30)),

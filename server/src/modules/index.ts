@@ -6,9 +6,9 @@ import { coachModule } from './coach/coach.module';
 import { communityModule } from './community/community.module';
 import { healthModule } from './health/health.module';
 import { learnModule } from './learn/learn.module';
+import { lineageModule } from './lineage/lineage.module';
 import { moderationModule } from './moderation/moderation.module';
 import { operatorModule } from './operator/operator.module';
-import { lineageModule } from './lineage/lineage.module';
 import { recordsModule } from './records/records.module';
 import { throttleModule } from './throttle/throttle.module';
 import { usageModule } from './usage/usage.module';
@@ -22,9 +22,9 @@ export const AREA_MODULES: readonly AreaModule[] = [
   communityModule,
   healthModule,
   learnModule,
+  lineageModule,
   moderationModule,
   operatorModule,
-  lineageModule,
   recordsModule,
   throttleModule,
   usageModule,

@@ -1,5 +1,5 @@
 import { CreateCoach1799200000007 } from '../../migrations/1799200000007-CreateCoach';
-import { createCoach } from '../../services/coach/createCoach';
+import { createCoach, type CoachOptions } from '../../services/coach/createCoach';
 import type { AreaModule } from '../area';
 import { CoachController } from './coach.controller';
 import { CoachSocket } from './coach.socket';
@@ -8,11 +8,12 @@ import { HistoryService } from './history.service';
 import { ReplyService } from './reply.service';
 import { gateFor } from './testMode';
 
-export const coachModule: AreaModule = {
+export const createCoachModule = (options: Pick<CoachOptions, 'budgetMs'>): AreaModule => ({
   migrations: [CreateCoach1799200000007],
   create(context) {
     const { clock, config, database, logger, signIns } = context;
     const coach = createCoach(config.model, {
+      ...options,
       now: clock,
       onTrouble: (trouble) => logger.warn(trouble, 'The model service gave no usable answer'),
     });
@@ -32,4 +33,6 @@ export const coachModule: AreaModule = {
       exportFor: (userId) => history.export(userId),
     };
   },
-};
+});
+
+export const coachModule = createCoachModule({});

@@ -5,6 +5,7 @@ import { DAY_MS } from '@companion/core/model/time';
 import { readConfig } from '../../config/config';
 import { says, startMockModel } from '../../services/model/testing/mockModelServer';
 import { atOnce } from '../../testing/apiClient';
+import { badValue } from '../../testing/badValues';
 import { POSTGRES_URL } from '../../testing/storage';
 import { serverForSuite, startTestServer } from '../../testing/testServer';
 import { FLAGGED_FLOOD, FLOOD } from './reply.service';
@@ -138,6 +139,49 @@ test('bad frames get an error or a close, and cost nothing', async () => {
   chat.socket.send('x'.repeat(200_000));
   expect(await chat.closed).toBe(1009);
   expect((await connect(member)).ready.remaining).toBe(5);
+});
+
+test('each field of each frame is taken or refused, whatever it holds', async () => {
+  await member.post('/billing/local/purchase', { productId: 'local.yearly' });
+  const good = {
+    type: 'user_message',
+    id: 'a',
+    text: CALM,
+    flaggedRisk: true,
+    riskKind: 'medical',
+  };
+  const fields = fc.constantFrom(...Object.keys(good), 'token', '__proto__');
+  await fc.assert(
+    fc.asyncProperty(fc.dictionary(fields, badValue, { minKeys: 1 }), async (bad) => {
+      chat.send({ ...good, ...bad });
+      const { type, code } = await chat.next();
+      expect(['coach_message', 'invalid_input', 'too_large']).toContain(code ?? type);
+      chat.send({ ...bad, type: 'ping' });
+      expect(await chat.next()).toEqual({ type: 'pong' });
+    }),
+    { numRuns: 60 },
+  );
+  await fc.assert(
+    fc.asyncProperty(badValue, async (token) => {
+      const stranger = await openSocket(server);
+      stranger.send({ type: 'auth', token });
+      expect(await stranger.closed).toBe(4401);
+    }),
+    { numRuns: 40 },
+  );
+  expect(server.logs.join()).not.toContain('A request failed');
+});
+
+test('bytes that are no text get an error, or a close if they claim to be text', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.uint8Array(), async (bytes) => {
+      chat.socket.send(bytes);
+      expect((await chat.next()).code).toBe('invalid_input');
+    }),
+    { numRuns: 30 },
+  );
+  chat.socket.send(Uint8Array.of(0xff), { binary: false });
+  expect(await chat.closed).toBe(1007);
 });
 
 test('silent-first ignores the first attempt, and production refuses it', async () => {

@@ -11,23 +11,32 @@ import { toApiError } from '../../middlewares/errors';
 import type { Member } from '../auth/signIn.service';
 import type { AreaContext } from '../context';
 import { readFrame, type ReadFrame } from './coach.dto';
+import type { MemberLimits } from './memberLimits';
 import type { ReplyService } from './reply.service';
 import type { Gate } from './testMode';
 
 const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 const FRAMES_PER_BEAT = 600;
+const MAX_UNREAD_BYTES = 1024 * 1024;
 const CLOSE_POLICY = 1008;
+const CLOSE_RESTARTING = 1012;
 const CLOSE_TRY_LATER = 1013;
 
 export interface ConnectionParts extends Pick<AreaContext, 'logger' | 'signIns'> {
   replies: ReplyService;
   gate: Gate;
-  /** Aborted when the server stops. A reply outlives its socket, so that a retry finds it. */
+  limits: MemberLimits;
+  /** Aborted when the server begins to stop. */
+  draining: AbortSignal;
+  /** Aborted when it can wait no longer for replies. */
   stopping: AbortSignal;
 }
 
 /** One socket: its sign-in, its frames and its pulse. */
 export class Connection {
+  /** Settles once it is closed and done. A reply outlives its socket, so that a retry finds it. */
+  readonly finished: Promise<unknown>;
+  private readonly inHand = new Set<Promise<void>>();
   private member?: Promise<Member | null>;
   private heard = true;
   private frames = 0;
@@ -43,24 +52,42 @@ export class Connection {
     // ws has already begun closing with the fitting code; unheard, the event would end the process.
     socket.on('error', () => {});
     socket.on('pong', () => (this.heard = true));
-    socket.on('message', (data) => void this.receive(data.toString()));
+    socket.on('message', (data) => {
+      if (!this.admitFrame()) return;
+      const work = this.receive(data.toString()).finally(() => {
+        this.inHand.delete(work);
+        if (parts.draining.aborted) this.closeIfIdle();
+      });
+      this.inHand.add(work);
+    });
+    this.finished = new Promise((resolve) => socket.on('close', resolve)).then(() =>
+      Promise.all(this.inHand),
+    );
   }
 
-  /** Drops a peer that did not answer the last beat. */
+  /** Drops a peer that did not answer the last beat, or does not read what it is sent. */
   beat(): void {
-    if (!this.heard) return this.socket.terminate();
+    if (!this.heard || this.socket.bufferedAmount > MAX_UNREAD_BYTES)
+      return this.socket.terminate();
     this.heard = false;
     this.frames = 0;
     this.socket.ping();
+  }
+
+  closeIfIdle(): void {
+    if (this.inHand.size === 0) this.socket.close(CLOSE_RESTARTING);
   }
 
   private get isOpen(): boolean {
     return this.socket.readyState === this.socket.OPEN;
   }
 
+  private admitFrame(): boolean {
+    if (++this.frames > FRAMES_PER_BEAT) this.socket.close(CLOSE_POLICY);
+    return this.isOpen;
+  }
+
   private async receive(raw: string): Promise<void> {
-    if (!this.isOpen) return;
-    if (++this.frames > FRAMES_PER_BEAT) return this.socket.close(CLOSE_POLICY);
     const frame = readFrame(raw);
     this.member ??= this.signIn(frame);
     const member = await this.member;
@@ -72,7 +99,7 @@ export class Connection {
   }
 
   private async signIn(first: ReadFrame): Promise<Member | null> {
-    const { logger, replies, signIns } = this.parts;
+    const { limits, logger, replies, signIns } = this.parts;
     const refuse = (): void => this.socket.close(CLOSE_UNAUTHORIZED);
     try {
       const member = first.type === 'auth' ? await signIns.authenticate(first.token) : null;
@@ -80,7 +107,13 @@ export class Connection {
         refuse();
         return null;
       }
-      if (this.isOpen) this.socket.on('close', signIns.watch(member, refuse));
+      if (this.isOpen) {
+        this.socket.on('close', signIns.watch(member, refuse));
+        this.socket.on(
+          'close',
+          limits.seat(member.id, () => this.socket.close(CLOSE_POLICY)),
+        );
+      }
       this.send({ type: 'ready', ...(await replies.standing(member.id)) });
       return member;
     } catch (error) {
@@ -92,9 +125,10 @@ export class Connection {
   }
 
   private async answer(member: Member, message: UserMessageFrame): Promise<void> {
-    const { gate, logger, replies, stopping } = this.parts;
+    const { draining, gate, limits, logger, replies, stopping } = this.parts;
+    if (!limits.admitText(member.id, message.text)) return this.socket.close(CLOSE_POLICY);
     try {
-      if (!(await gate(`${member.id} ${message.id}`, stopping))) return;
+      if (!(await gate(`${member.id} ${message.id}`, draining))) return;
       this.send({ type: 'typing' });
       this.send(await replies.replyTo(member.id, message, stopping));
     } catch (error) {

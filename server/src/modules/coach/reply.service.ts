@@ -11,8 +11,15 @@ import { hourInZone } from '@companion/core/rules/hours';
 import { isEntitled } from '@companion/core/rules/entitlement';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
 
-import { HISTORY_TURNS, type Coach, type CoachTurn } from '../../services/coach/coach';
+import { isDatabaseUnavailable } from '../../database/databaseErrors';
+import {
+  HISTORY_TURNS,
+  type Coach,
+  type CoachRequest,
+  type CoachTurn,
+} from '../../services/coach/coach';
 import { crisisReply, riskInAnswer } from '../../services/coach/crisisReply';
+import { recall, type CoachMemory } from '../../services/coach/memory';
 import { ApiError, invalidInput } from '../../utils/apiError';
 import type { AreaContext } from '../context';
 import type { Rate } from '../throttle/throttle.service';
@@ -67,19 +74,19 @@ export class ReplyService {
     const verdict = screenMessage(message);
     const sender = await this.sender(userId);
     const held = await this.exchanges.find(userId, message.id, message.text);
-    const { id, reply, riskKind } =
-      held && (held.riskKind || !verdict.flagged)
-        ? held
-        : await this.store(sender, await this.compose(sender.user, message, verdict, signal));
     const remaining = await this.remaining(sender);
-    return {
-      type: 'coach_message',
-      id,
-      ...reply,
-      flaggedRisk: riskKind !== null,
-      riskKind,
-      remaining,
-    };
+    if (held && (held.riskKind || !verdict.flagged)) return frameOf(held, remaining);
+
+    const call = { screenOnly: remaining === 0, signal };
+    const exchange = await this.compose(sender.user, message, verdict, call);
+    try {
+      return frameOf(await this.store(sender, exchange), await this.remaining(sender));
+    } catch (error) {
+      // The device shows help for what the screen flags, but knows nothing of what the coach found.
+      const onlyWeKnow = exchange.riskKind !== null && !verdict.flagged;
+      if (onlyWeKnow && isDatabaseUnavailable(error)) return frameOf(exchange, remaining);
+      throw error;
+    }
   }
 
   /** Runs even with no allowance left, because the coach may find a risk that the screen missed. */
@@ -87,11 +94,11 @@ export class ReplyService {
     user: User,
     { id, text }: UserMessageFrame,
     verdict: RiskVerdict,
-    signal: AbortSignal,
+    call: Pick<CoachRequest, 'screenOnly' | 'signal'>,
   ): Promise<Exchange> {
     const now = this.context.clock();
     const recent = await this.exchanges.findNewest(user.id, HISTORY_TURNS / 2);
-    const remembered = recent[0]?.memory;
+    const remembered = memoryOf(recent, now);
     const kind: RiskKind | null = verdict.flagged
       ? verdict.kind
       : riskInAnswer(text, remembered, now);
@@ -107,7 +114,7 @@ export class ReplyService {
           localHour: hourInZone(now, user.timezone),
           memory: remembered,
           seeSomeoneToday: !verdict.flagged && verdict.seeSomeoneToday,
-          signal,
+          ...call,
         });
     return { id, text, riskKind: risk, reply, memory, createdAt: new Date(now) };
   }
@@ -150,6 +157,24 @@ export class ReplyService {
 function screenMessage({ text, flaggedRisk, riskKind = 'suicide' }: UserMessageFrame): RiskVerdict {
   const verdict = screenForRisk(text);
   return flaggedRisk && !verdict.flagged ? { flagged: true, kind: riskKind } : verdict;
+}
+
+/** A message sent while an earlier one was still being screened has not heard of its crisis. */
+function memoryOf(newestFirst: readonly Exchange[], now: number): CoachMemory {
+  const memories = newestFirst.map(({ memory }) => recall(memory, now));
+  const crisis = memories.find((memory) => memory.crisis)?.crisis ?? null;
+  return { ...(memories[0] ?? recall(undefined, now)), crisis };
+}
+
+function frameOf({ id, reply, riskKind }: Exchange, remaining: number | null): CoachMessageFrame {
+  return {
+    type: 'coach_message',
+    id,
+    ...reply,
+    flaggedRisk: riskKind !== null,
+    riskKind,
+    remaining,
+  };
 }
 
 function turnsOf(newestFirst: readonly Exchange[]): CoachTurn[] {

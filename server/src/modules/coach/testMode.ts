@@ -1,5 +1,3 @@
-import { setTimeout as wait } from 'node:timers/promises';
-
 import { SECOND_MS } from '@companion/core/model/time';
 
 import type { Config } from '../../config/config';
@@ -10,7 +8,7 @@ const DELAY_MS = 35 * SECOND_MS;
 export type Gate = (messageKey: string, signal: AbortSignal) => Promise<boolean>;
 
 export function gateFor(mode: Config['coachTestMode']): Gate {
-  if (mode === 'delayed') return (_key, signal) => wait(DELAY_MS, true, { signal });
+  if (mode === 'delayed') return (_key, signal) => delay(signal);
   if (mode === undefined) return async () => true;
   const seen = new Set<string>();
   return async (key) => {
@@ -18,4 +16,18 @@ export function gateFor(mode: Config['coachTestMode']): Gate {
     seen.add(key);
     return isRetry;
   };
+}
+
+function delay(signal: AbortSignal): Promise<boolean> {
+  return new Promise((resolve) => {
+    const end = (goOn: boolean): void => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', giveUp);
+      resolve(goOn);
+    };
+    const timer = setTimeout(() => end(true), DELAY_MS);
+    const giveUp = (): void => end(false);
+    signal.addEventListener('abort', giveUp);
+    if (signal.aborted) giveUp();
+  });
 }

@@ -24,6 +24,8 @@ export interface CoachRequest {
   memory: unknown;
   /** From the verdict of `screenForRisk`: adds a note about same-day care. */
   seeSomeoneToday?: boolean;
+  /** No allowance is left, so only `risk` matters, and it is wanted soon. */
+  screenOnly?: boolean;
   /** Aborting it stops any model call, and `answer` may then reject. */
   signal?: AbortSignal;
 }

@@ -45,6 +45,19 @@ const RETRY_PAUSES_MS = [200, 800];
 /** A server that asks for a longer wait is treated as down, so the member is answered now. */
 const LONGEST_PAUSE_MS = 5000;
 
+/** Far past any answer within `maxTokens`. */
+const MAX_BODY_BYTES = 256 * 1024;
+
+async function readBody({ body }: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let bytes = 0;
+  for await (const chunk of body ?? []) {
+    if ((bytes += chunk.length) > MAX_BODY_BYTES) throw new ModelError('malformed');
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks).toString();
+}
+
 function parseObject(json: string): Record<string, unknown> {
   try {
     const value: unknown = JSON.parse(json);
@@ -103,7 +116,7 @@ export function createChatClient({ url, name, key }: ModelSettings): AskModel {
           chat_template_kwargs: { enable_thinking: false },
         }),
       });
-      const body = await response.text();
+      const body = await readBody(response);
       if (!response.ok) throw refusal(response);
       return readCompletion(body);
     } catch (error) {

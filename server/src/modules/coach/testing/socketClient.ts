@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { on, once } from 'node:events';
-import { WebSocket } from 'ws';
+import { WebSocket, type ClientOptions } from 'ws';
 
 import type { ServerFrame } from '@companion/core/model/coach';
 
@@ -11,19 +11,24 @@ export interface SocketClient {
   /** The close code. */
   closed: Promise<number>;
   send(frame: unknown): void;
-  /** The next frame other than `typing`. */
+  /** The next frame other than `typing`. Rejects if the socket closes first. */
   next(): Promise<ServerFrame>;
   say(text: string, fields?: object): Promise<ServerFrame>;
 }
 
-export async function openSocket({ url }: { url: string }): Promise<SocketClient> {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/coach`);
-  const messages = on(socket, 'message');
+export async function openSocket(
+  { url }: { url: string },
+  options?: ClientOptions,
+): Promise<SocketClient> {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/coach`, options);
+  const messages = on(socket, 'message', { close: ['close'] });
   const closed = new Promise<number>((resolve) => socket.on('close', resolve));
   await once(socket, 'open');
   const send = (frame: unknown): void => socket.send(JSON.stringify(frame));
   const next = async (): Promise<ServerFrame> => {
-    const frame: ServerFrame = JSON.parse(String((await messages.next()).value[0]));
+    const { done, value } = await messages.next();
+    if (done) throw new Error(`The socket closed with ${await closed}`);
+    const frame: ServerFrame = JSON.parse(String(value[0]));
     return frame.type === 'typing' ? next() : frame;
   };
   const say: SocketClient['say'] = (text, fields) => {

@@ -144,6 +144,7 @@ const FAULTS = [
   ['empty', completion('<think>{"risk":"none","reply":"Unfinished thought"}')],
   ['malformed', { body: '<html>Bad gateway</html>' }],
   ['malformed', { body: { choices: [] } }],
+  ['malformed', says({ ...draft(), risk: 'none', padding: 'la '.repeat(100_000) })],
   ['malformed', completion('Sure! Here you go.')],
   ['malformed', says({ risk: 'banana', reply: 7 })],
 ];

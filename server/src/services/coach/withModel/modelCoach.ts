@@ -29,6 +29,8 @@ export interface ModelCoachOptions extends BuiltInOptions {
 }
 
 const PASSAGES_IN_PROMPT = 2;
+/** A verdict is a few tokens, and its member is most likely waiting only to be refused. */
+const SCREEN_ONLY_SHARE = 1 / 4;
 /** A reply has no honest use for a figure, a phone number, a link, markup or a control code. */
 const NEVER_IN_A_REPLY = /\d{2}|\d[\s.-]\d|https?:|www\.|[<>{}]|[^\P{Cc}\n]/u;
 const ASKS_ABOUT_SUICIDE =
@@ -82,14 +84,15 @@ export function createModelCoach(options: ModelCoachOptions): Coach {
     const scripted = scriptedTurn(request, options);
     if (scripted.answer.risk) return scripted.answer;
 
+    const wantsDraft = !scripted.fixed && !request.screenOnly;
     const briefing: Briefing = {
       request,
       memory: recall(request.memory, now()),
-      passages: scripted.fixed ? [] : findPassages(request.text).slice(0, PASSAGES_IN_PROMPT),
+      passages: wantsDraft ? findPassages(request.text).slice(0, PASSAGES_IN_PROMPT) : [],
     };
     const calls = new AbortController();
     const stop = (): void => calls.abort();
-    const deadline = setTimeout(stop, budgetMs);
+    const deadline = setTimeout(stop, request.screenOnly ? budgetMs * SCREEN_ONLY_SHARE : budgetMs);
     request.signal?.addEventListener('abort', stop);
     let waiting = true;
     const noting = (call: ModelTrouble['call']) => (error: unknown) => {
@@ -101,9 +104,9 @@ export function createModelCoach(options: ModelCoachOptions): Coach {
     try {
       request.signal?.throwIfAborted();
       const screening = screenWithModel(ask, request, calls.signal).catch(noting('screen'));
-      const drafting = scripted.fixed
-        ? null
-        : draftWithModel(ask, briefing, calls.signal).catch(noting('reply'));
+      const drafting = wantsDraft
+        ? draftWithModel(ask, briefing, calls.signal).catch(noting('reply'))
+        : null;
       const verdict = await screening;
       if (verdict?.flagged) return crisisReply(verdict.kind, request.memory, now());
 

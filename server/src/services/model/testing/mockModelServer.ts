@@ -12,6 +12,7 @@ interface Reaction {
   hang?: boolean;
   stall?: boolean;
   drop?: boolean;
+  before?: () => Promise<unknown>;
 }
 interface Asked {
   response_format: { json_schema: { name: string } };
@@ -36,6 +37,19 @@ export const HANGS = { hang: true };
 export const STALLS_MID_BODY = { stall: true };
 export const DROPS = { drop: true };
 
+/** A response that waits for `release`. `asked` settles when its request has arrived. */
+export function held(reaction: Reaction) {
+  let arrive = (): void => {};
+  let release = (): void => {};
+  const asked = new Promise<void>((resolve) => (arrive = resolve));
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const before = (): Promise<void> => {
+    arrive();
+    return released;
+  };
+  return { ...reaction, before, asked, release };
+}
+
 /** `plan` lists the responses for each schema name. The last of a list repeats. */
 export async function startMockModel(plan: Record<string, Reaction[]>) {
   const requests: { name: string; body: Asked; path?: string; headers: object }[] = [];
@@ -46,6 +60,7 @@ export async function startMockModel(plan: Record<string, Reaction[]>) {
     const earlier = requests.filter((seen) => seen.name === name).length;
     requests.push({ name, body, path: request.url, headers: request.headers });
     const step: Reaction = plan[name]?.[earlier] ?? plan[name]?.at(-1) ?? fails(404);
+    await step.before?.();
     if (step.hang) return;
     if (step.drop) return void request.socket.destroy();
     response.writeHead(step.status ?? 200, { 'content-type': 'application/json', ...step.headers });
