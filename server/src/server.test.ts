@@ -1,12 +1,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { connect } from './modules/coach/testing/socketClient';
+import { held, says, startMockModel } from './services/model/testing/mockModelServer';
 import { atOnce } from './testing/apiClient';
 import { newRecordPath, pullAll, SAMPLES } from './testing/sampleRecords';
 import { spawnServer } from './testing/serverProcess';
 import { createStorage, POSTGRES_URL } from './testing/storage';
 
-let storage;
+const MESSAGE = { type: 'user_message', id: 'a', text: 'I feel like bingeing' };
+
+let storage, model;
 const spawned = [];
 function start(env) {
   spawned.push(spawnServer({ ...storage.env, ...env }));
@@ -19,27 +23,63 @@ beforeEach(async () => {
 afterEach(async () => {
   await Promise.all(spawned.splice(0).map((server) => server.kill('SIGKILL')));
   await storage.remove();
+  await model?.close();
+  model = undefined;
 });
 
-test('acknowledged writes and sign-ins survive kill -9 and an immediate restart', async () => {
-  const doomed = start();
-  const member = await doomed.signIn();
+/** A member whose message has reached the model, which holds its reply. */
+async function startMidReply() {
+  const reply = held(says({ reply: 'That sounds hard.', suggestions: [], tool: 'none' }));
+  model = await startMockModel({ risk_verdict: [says({ risk: 'none' })], coach_reply: [reply] });
+  const server = start({ MODEL_URL: model.url });
+  const member = await server.signIn();
+  const chat = await connect(member);
+  chat.send(MESSAGE);
+  await reply.asked;
+  return { server, member, chat, reply };
+}
+
+test('kill -9 mid-sync and mid-reply loses nothing, and retries double nothing', async () => {
+  const { server, member, chat, reply } = await startMidReply();
+  const session = { ...SAMPLES['urge-session'], startedAt: '2020-01-06T02:00:00.000Z' };
   const acknowledged = [];
-  await atOnce(8, async () => {
+  const unanswered = await atOnce(8, async () => {
     for (;;) {
-      const answer = await member.put(newRecordPath(), SAMPLES.reflection).catch(() => null);
-      if (!answer) return;
-      if (acknowledged.push(answer.data) === 150) doomed.kill('SIGKILL');
+      const path = newRecordPath('urge-session');
+      const answer = await member.put(path, session).catch(() => null);
+      if (!answer) return path;
+      if (acknowledged.push(answer.data) === 100) server.kill('SIGKILL');
     }
   });
+  expect(await chat.closed).toBe(1006);
+  reply.release();
 
-  const restarted = start();
-  const { records } = await pullAll(member.at({ url: await restarted.ready() }));
-  expect(acknowledged.length).toBeGreaterThanOrEqual(150);
-  expect(records).toEqual(expect.arrayContaining(acknowledged));
-  expect(await restarted.kill('SIGTERM')).toEqual({
+  const again = member.at({ url: await start({ MODEL_URL: model.url }).ready() });
+  expect((await pullAll(again)).records).toEqual(expect.arrayContaining(acknowledged));
+  for (const path of unanswered) await again.put(path, session);
+  const retrying = await connect(again);
+  expect(retrying.ready.remaining).toBe(5);
+  expect(await retrying.say(MESSAGE.text, MESSAGE)).toMatchObject({ remaining: 4 });
+
+  const sessions = acknowledged.length + unanswered.length;
+  const { records, coachMessages, dailyUsage } = (await again.get('/account/export')).data;
+  expect(records).toHaveLength(sessions);
+  expect(coachMessages).toMatchObject([{ text: MESSAGE.text }]);
+  expect(dailyUsage[0].toolSessions).toBe(sessions);
+});
+
+test('SIGTERM closes idle sockets, takes no new work, and finishes a reply in flight', async () => {
+  const { server, member, chat, reply } = await startMidReply();
+  const idle = await connect(member);
+  const exited = server.kill('SIGTERM');
+  expect(await idle.closed).toBe(1012);
+  await expect(connect(member)).rejects.toMatchObject({ code: 'ECONNREFUSED' });
+  reply.release();
+  expect(await chat.next()).toMatchObject({ answeredBy: 'model', remaining: 4 });
+  expect(await chat.closed).toBe(1012);
+  expect(await exited).toEqual({
     code: 0,
-    output: expect.stringMatching(/^Companion is ready at \S+\n$/),
+    output: expect.stringMatching(/^Companion is ready at \S+\nSign-in code .*\n$/),
   });
 });
 

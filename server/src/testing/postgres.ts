@@ -12,11 +12,11 @@ const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 /** The folder of PostgreSQL's programs, or undefined on a machine without them. */
 export const POSTGRES_BIN = [
+  ...(process.env.PATH ?? '').split(path.delimiter),
   ...(existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [])
     .sort((a, b) => Number(b) - Number(a))
     .map((version) => path.join(DEBIAN_VERSIONS, version, 'bin')),
-  ...(process.env.PATH ?? '').split(path.delimiter),
-].find((folder) => existsSync(path.join(folder, 'initdb')));
+].find((folder) => ['initdb', 'pg_dump'].every((name) => existsSync(path.join(folder, name))));
 
 /** `fast` is an operator's shutdown, and `immediate` is a crash. */
 export type StopMode = 'fast' | 'immediate';

@@ -5,12 +5,13 @@ import type { Environment } from '../config/settings';
 import { newEmail, signInAt } from './apiClient';
 import { ROOT } from './storage';
 
-/** The server as an operator runs it, in a process of its own. */
-export function spawnServer(env: Environment) {
+/** The server as an operator runs it, in a process of its own, from the sources or from a bundle. */
+export function spawnServer(env: Environment, bundleDir?: string) {
   // Blank settings count as unset, and keep a developer's .env out of the test.
   const unset = { DATABASE_URL: '', SMTP_URL: '', MODEL_URL: '', HOST: '', NODE_ENV: '' };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/server.ts'], {
-    cwd: ROOT,
+  const args = bundleDir ? ['server/dist/server.js'] : ['--import', 'tsx', 'server/src/server.ts'];
+  const child = spawn(process.execPath, args, {
+    cwd: bundleDir ?? ROOT,
     env: {
       PATH: process.env.PATH,
       TSX_TSCONFIG_PATH: 'server/tsconfig.json',
