@@ -6,8 +6,8 @@ const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.
 // `core` and its libraries go in the bundle; the server's own libraries are installed beside it.
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/server.ts'],
-  outfile: 'dist/server.js',
+  entryPoints: ['src/server.ts', 'src/operator.ts'],
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',
