@@ -9,6 +9,7 @@ import type { Config } from './config/config';
 import { createLogger, type Logger } from './config/logger';
 import { keptSigningSecret } from './config/signingSecret';
 import { openDatabase } from './database/openDatabase';
+import { createMessageClasses } from './middlewares/messageClasses';
 import { AREA_MODULES } from './modules';
 import type { Area, AreaModule } from './modules/area';
 import { createAreaContext, type AreaContext } from './modules/context';
@@ -50,7 +51,9 @@ export async function startServer(config: Config, parts: ServerParts = {}): Prom
   const database = await openDatabase(config, modules, logger);
   const areas: Area[] = [];
   const context = createAreaContext({ config, logger, clock, database, mailer, signer }, areas);
+  const classes = createMessageClasses();
   const http = createServer({
+    ...classes,
     keepAliveTimeout: KEEP_ALIVE_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
@@ -69,7 +72,7 @@ export async function startServer(config: Config, parts: ServerParts = {}): Prom
 
   try {
     for (const module of modules) areas.push(module.create(context));
-    http.on('request', createApp(context));
+    http.on('request', createApp(context, classes));
     routeUpgrades(http, areas);
     for (const area of areas) await area.start?.();
     return { url: await listen(http, config), context, stop };
