@@ -3,7 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { Authorized, Get, JsonController } from 'routing-controllers';
+import { Authorized, Get, JsonController, Req } from 'routing-controllers';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { AREA_MODULES } from './modules';
@@ -36,9 +36,9 @@ class SampleController {
     return ['from the API'];
   }
 
-  @Get('/long')
-  long() {
-    return 'word '.repeat(1000);
+  @Get('/words/:count')
+  words(@Req() request) {
+    return 'wørd '.repeat(Number(request.params.count));
   }
 
   @Authorized('moderator')
@@ -120,13 +120,16 @@ describe('the API', () => {
     expect(headers.get('cache-control')).toBe('no-store');
   });
 
-  test('compresses a long reply, and not a short one', async () => {
-    const [long, short] = [
-      await server.guest.get('/sample/long'),
-      await server.guest.get('/sample'),
-    ];
-    expect([long.headers.get('content-encoding'), long.data.length]).toEqual(['gzip', 5000]);
-    expect(short.headers.get('content-encoding')).toBeNull();
+  test.each([
+    [10, 'gzip', null],
+    [1000, 'gzip, br', 'gzip'],
+    [100_000, 'gzip', 'gzip'],
+    [1000, 'identity', null],
+    [1000, 'gzip;q=0', null],
+  ])('sends %i words to a caller that takes %s with encoding %s', async (count, takes, sent) => {
+    const init = { headers: { 'accept-encoding': takes } };
+    const { data, headers } = await server.guest.send(`/sample/words/${count}`, init);
+    expect([headers.get('content-encoding'), data]).toEqual([sent, 'wørd '.repeat(count)]);
   });
 
   test('tells apart callers who arrive together, one of them signed out', async () => {

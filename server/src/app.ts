@@ -1,17 +1,9 @@
 import 'reflect-metadata';
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request } from 'express';
-import {
-  Interceptor,
-  useContainer,
-  useExpressServer,
-  type Action,
-  type InterceptorInterface,
-} from 'routing-controllers';
+import { useContainer, useExpressServer } from 'routing-controllers';
 
-import type { Reply } from '@companion/core/model/errors';
-
+import { Envelope } from './middlewares/envelope';
 import { answerErrors } from './middlewares/errors';
 import { checkMember, readClaims } from './middlewares/member';
 import { adoptMessageClasses, createMessageClasses } from './middlewares/messageClasses';
@@ -22,13 +14,6 @@ import { ApiError } from './utils/apiError';
 
 /** Expo's development server runs on another port of the same machine. */
 const DEVELOPMENT_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
-
-@Interceptor()
-class Envelope implements InterceptorInterface {
-  intercept(_action: Action, data: unknown = {}): Reply<unknown> {
-    return { success: true, data };
-  }
-}
 
 // routing-controllers has one container for the process, so each app keeps its own controllers.
 useContainer(
@@ -59,7 +44,6 @@ export function createApp(
 
   app.use(securityHeaders(config.production));
   if (!config.production) app.use(cors({ origin: DEVELOPMENT_ORIGIN }));
-  app.use(compression());
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
@@ -79,10 +63,7 @@ export function createApp(
     classTransformer: false,
     validation: false,
   });
-  app.use((_request, response, next) => {
-    // routing-controllers passes on even the requests that it has answered.
-    if (!response.headersSent) next(new ApiError('not_found', 'There is nothing here.'));
-  });
+  app.use((_request, _response, next) => next(new ApiError('not_found', 'There is nothing here.')));
   app.use(answerErrors(logger));
   return app;
 }

@@ -10,6 +10,7 @@ import type { DataSource, EntityManager, EntityTarget, ObjectLiteral, Repository
 export class Database {
   private readonly current = new AsyncLocalStorage<EntityManager>();
   private readonly statementNames = new Map<string, string>();
+  private openTransactions = 0;
 
   constructor(
     private readonly source: DataSource,
@@ -34,9 +35,16 @@ export class Database {
   }
 
   /** Never wait on mail, a model or a store inside one. A nested call joins the outer one. */
-  transaction<T>(work: () => Promise<T>): Promise<T> {
+  async transaction<T>(work: () => Promise<T>): Promise<T> {
     if (this.current.getStore()) return work();
-    return this.source.transaction((manager) => this.current.run(manager, work));
+    this.openTransactions += 1;
+    try {
+      return await this.source.transaction((manager) => this.current.run(manager, work));
+    } finally {
+      this.openTransactions -= 1;
+      // While it is on, Node tracks every promise in the process. `run` switches it on again.
+      if (this.openTransactions === 0) this.current.disable();
+    }
   }
 
   private nameOf(text: string): string {

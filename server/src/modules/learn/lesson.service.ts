@@ -10,6 +10,9 @@ export type LessonOutline = Pick<
 >;
 
 export class LessonService {
+  /** Read once: the table changes only when a server starts. */
+  private course?: Lesson[];
+
   constructor(
     private readonly lessons: LessonRepository,
     private readonly entitlements: EntitlementService,
@@ -18,8 +21,10 @@ export class LessonService {
   /** The whole course, with only the outline of a lesson that the member cannot open. */
   async listFor(userId: string): Promise<(Lesson | LessonOutline)[]> {
     const subscribed = await this.entitlements.isSubscribed(userId);
-    const course = await this.lessons.findAll();
-    return course.map((lesson) => (isLessonOpen(lesson, subscribed) ? lesson : outlineOf(lesson)));
+    this.course ??= await this.lessons.findAll();
+    return this.course.map((lesson) =>
+      isLessonOpen(lesson, subscribed) ? lesson : outlineOf(lesson),
+    );
   }
 }
 
