@@ -73,6 +73,7 @@ export async function openMember(
       cache,
       api,
       tokens,
+      unsyncedRecords: () => records.unsynced(),
       syncNow() {
         sync.forgetRefusals();
         return scheduler.now();

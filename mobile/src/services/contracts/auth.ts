@@ -1,4 +1,5 @@
 import type { SignInResult } from '@companion/core/model/account';
+import type { WireRecord } from '@companion/core/model/records';
 
 import type { AccountStore } from './account';
 import type { AccessTokens, Api } from './api';
@@ -15,6 +16,8 @@ export interface Member {
   cache: DeviceCache;
   api: Api;
   tokens: AccessTokens;
+  /** The changes that the server has yet to take, deletions included. */
+  unsyncedRecords(): Promise<WireRecord[]>;
   /** Sends and fetches now. Never rejects. */
   syncNow(): Promise<void>;
 }
