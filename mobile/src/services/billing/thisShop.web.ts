@@ -1,0 +1,3 @@
+import type { Shop } from '../contracts/billing';
+
+export const thisShop = (): Shop | null => null;
