@@ -1,5 +1,6 @@
 import { button, expect, shown, test } from './kit';
-import { newEmail, signIn } from './kit/accounts';
+import { createAccount, newEmail, signIn } from './kit/accounts';
+import { card, post, visitAs } from './kit/community';
 import { rateUrge, sessionsOf, startUrge } from './kit/urge';
 
 test('check 1: a new member signs in, is onboarded and reaches an empty Home', async ({
@@ -73,19 +74,36 @@ test('signing out warns of what has not synced, then leaves nothing behind', asy
   await expect(button(page, 'Continue with email')).toBeVisible();
 });
 
-test('deleting the account ends its tokens, and signing in again starts fresh', async ({
+test('check 12: deleting the account blanks its posts, and signing in again starts fresh', async ({
   page,
   join,
   server,
+  anotherPhone,
 }) => {
-  const account = await join();
+  const account = await join({ subscribed: true, profile: { alias: 'Parting Wren' } });
+  const id = await post(account, 'Words that will go');
+  const reader = await visitAs(await anotherPhone(), server, await createAccount(server));
+  await expect(card(reader, 'Parting Wren')).toContainText('Words that will go');
+
   await button(page, 'Profile').click();
   await button(page, 'Delete account').click();
+  await expect(shown(page, /subscription goes on until you cancel/)).toBeVisible();
   await button(page, 'Delete for good').click();
   await expect(button(page, 'Continue with email')).toBeVisible();
   await expect(account.api('GET', '/account')).rejects.toThrow(/unauthorized/);
+
+  for (const path of ['/community', `/community/post/${id}`]) {
+    await reader.goto(server.url + path);
+    await expect(card(reader, 'deleted member').first()).toBeVisible();
+    await expect(shown(reader, /Parting Wren|Words that will go/)).toHaveCount(0);
+  }
+
   await signIn(page, server, account.email);
-  await expect(shown(page, 'Step 1 of 4')).toBeVisible();
+  for (let step = 1; step < 4; step++) await button(page, 'Next').click();
+  await button(page, 'Finish').click();
+  await expect(button(page, 'Subscribe')).toBeVisible();
+  await button(page, 'Skip for now').click();
+  await expect(shown(page, /No sessions yet/)).toBeVisible();
 });
 
 test('crisis help works signed out and offline, in a country of your choice', async ({ page }) => {

@@ -30,6 +30,12 @@ test('check 7: lesson 4 is locked until a purchase, which another phone restores
 }) => {
   const { email } = await join();
   const fourth = numbered(4);
+  // Signed in before the purchase, and kept from looking its account up, so only Restore can unlock it.
+  const other = await anotherPhone();
+  await signIn(other, server, email);
+  await openTab(other, 'Learn');
+  await other.route('**/account', (route) => route.abort());
+
   await openTab(page, 'Learn');
   await expect(row(page, numbered(3))).toBeVisible();
   await row(page, fourth, 'Locked').click();
@@ -38,12 +44,8 @@ test('check 7: lesson 4 is locked until a purchase, which another phone restores
   await row(page, fourth).click();
   await expect(page.getByRole('heading', { name: fourth.title }).first()).toBeVisible();
 
-  const other = await anotherPhone();
-  await signIn(other, server, email);
-  await button(other, 'I have an urge').waitFor();
-  await other.goto(`${server.url}/paywall`);
+  await row(other, fourth, 'Locked').click();
   await button(other, 'Restore purchases').click();
-  await openTab(other, 'Learn');
   await row(other, fourth).click();
   await expect(other.getByRole('heading', { name: fourth.title }).first()).toBeVisible();
 });

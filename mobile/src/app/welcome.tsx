@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { OperatorLinks } from '@/components/account/OperatorLinks';
+import { ProviderButtons } from '@/components/account/ProviderButtons';
 import { SignInFrame } from '@/components/account/SignInFrame';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -27,6 +29,8 @@ export default function WelcomeRoute(): ReactElement {
         label="Continue with email"
         onPress={() => router.navigate('/sign-in')}
       />
+      <ProviderButtons />
+      <OperatorLinks tone="onChrome" />
     </SignInFrame>
   );
 }

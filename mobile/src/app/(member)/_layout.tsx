@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useContext, type ReactElement } from 'react';
 
 import { MemberContext } from '@/context/MemberContext';
+import { useAttendance } from '@/hooks/account/useAttendance';
 import { useExpiredSignIn } from '@/hooks/account/useExpiredSignIn';
 import { useStackOptions } from '@/hooks/ui/useStackOptions';
 import { useResumeAtLaunch } from '@/hooks/urge/useResumeAtLaunch';
@@ -15,6 +16,7 @@ export default function MemberLayout(): ReactElement | null {
 
 function MemberStack(): ReactElement {
   useExpiredSignIn();
+  useAttendance();
   useResumeAtLaunch();
   return <Stack screenOptions={useStackOptions()} />;
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 
 import { OnboardingFrame } from '@/components/onboarding/OnboardingFrame';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@/components/onboarding/OnboardingSteps';
 import { Notice } from '@/components/ui/Notice';
 import { ONBOARDING_STEPS, useOnboarding } from '@/hooks/account/useOnboarding';
+import { useBackButton } from '@/hooks/urge/useBackButton';
 
 const STEPS = {
   patterns: PatternsStep,
@@ -19,6 +21,7 @@ const STEPS = {
 
 export default function OnboardingRoute(): ReactElement {
   const { stepIndex, saving, failure, back, next, ...stepProps } = useOnboarding();
+  useBackButton(stepIndex > 0 ? back : BackHandler.exitApp);
   const Step = STEPS[ONBOARDING_STEPS[stepIndex] ?? 'patterns'];
   return (
     <OnboardingFrame

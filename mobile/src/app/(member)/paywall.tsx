@@ -1,17 +1,20 @@
 import { FREE_COACH_MESSAGES_PER_DAY } from '@companion/core/model/limits';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { PlanOffer } from '@/components/paywall/PlanOffer';
 import { RightNowCard } from '@/components/paywall/RightNowCard';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useIsInCrisis } from '@/hooks/account/useAccount';
+import { usePlans } from '@/hooks/paywall/usePlans';
 import { goBack } from '@/lib/navigation';
 import { notify } from '@/lib/notify';
 
-const WHAT_IS_FREE = `Free for everyone: one urge session and ${FREE_COACH_MESSAGES_PER_DAY} coach messages a day, the first three lessons, your reflections and crisis help.`;
+const WHAT_IS_FREE = `Free for everyone: one urge session and ${FREE_COACH_MESSAGES_PER_DAY} coach messages a day, the first three lessons, reading the community, your reflections and crisis help.`;
 
 const REASONS = {
   welcome: WHAT_IS_FREE,
@@ -20,6 +23,7 @@ const REASONS = {
   coach:
     'You have used today’s free coach messages. What you typed is kept, and there are more after midnight.',
   lesson: 'This lesson comes with a subscription. The first three are free.',
+  community: 'Posting and commenting come with a subscription. Reading and reacting are free.',
 };
 
 export default function PaywallRoute(): ReactElement {
@@ -27,19 +31,23 @@ export default function PaywallRoute(): ReactElement {
   // Nothing is offered to someone in crisis, unless they came to look for it.
   const offerHidden = useIsInCrisis() && reason !== 'settings';
   const needsSupport = offerHidden || reason === 'tools' || reason === 'coach';
-  const unlocked = (): void => {
+  const billing = usePlans(() => {
     notify('Thank you. Everything is unlocked.');
     goBack();
-  };
+  });
   return (
     <StackScreen
       title={needsSupport ? 'Still here' : 'Plans'}
       footer={
-        <Button
-          kind="plain"
-          label={reason === 'welcome' ? 'Skip for now' : 'Not now'}
-          onPress={goBack}
-        />
+        <View className="gap-3">
+          {/* Here it is in sight, however far the plans are scrolled. */}
+          {billing.message ? <Notice kind="warm" text={billing.message} /> : null}
+          <Button
+            kind="plain"
+            label={billing.paidUp ? 'Done' : reason === 'welcome' ? 'Skip for now' : 'Not now'}
+            onPress={goBack}
+          />
+        </View>
       }
     >
       {needsSupport && <RightNowCard />}
@@ -49,10 +57,7 @@ export default function PaywallRoute(): ReactElement {
           now.
         </Text>
       ) : (
-        <>
-          <Text variant="lead">{REASONS[reason]}</Text>
-          <PlanOffer onUnlocked={unlocked} />
-        </>
+        <PlanOffer lead={REASONS[reason] ?? WHAT_IS_FREE} billing={billing} />
       )}
     </StackScreen>
   );

@@ -2,19 +2,23 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AliasField } from '@/components/account/AliasField';
+import { ExportRow } from '@/components/account/ExportRow';
 import { LeavingCard } from '@/components/account/LeavingCard';
+import { OperatorLinks } from '@/components/account/OperatorLinks';
+import { ReminderChoice } from '@/components/account/ReminderChoice';
+import { SubscriptionCard } from '@/components/account/SubscriptionCard';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsSubscribed } from '@/hooks/account/useAccount';
 import { useAliasForm } from '@/hooks/account/useAliasForm';
+import { useReminders } from '@/hooks/account/useReminders';
 import { usePreferences } from '@/hooks/records/usePreferences';
 
 export default function SettingsRoute(): ReactElement {
   const alias = useAliasForm();
   const [{ hideStreak = false }, prefer] = usePreferences();
-  const subscribed = useIsSubscribed();
+  const reminders = useReminders();
   return (
     <StackScreen title="Profile">
       <Card>
@@ -22,6 +26,7 @@ export default function SettingsRoute(): ReactElement {
         {alias.changed && <Button label="Save alias" busy={alias.saving} onPress={alias.save} />}
       </Card>
       <Card>
+        <ReminderChoice time={reminders.time} onChange={reminders.choose} />
         <ListRow
           icon="eye-off-outline"
           label="Hide my streak"
@@ -29,18 +34,17 @@ export default function SettingsRoute(): ReactElement {
           onPress={() => prefer({ hideStreak: !hideStreak })}
         />
         <ListRow
-          icon="key-outline"
-          label="Subscription"
-          detail={subscribed ? 'Active' : 'Free plan'}
-          onPress={() => router.navigate('/paywall?reason=settings')}
-        />
-        <ListRow
           icon="help-buoy-outline"
           label="Crisis resources"
           onPress={() => router.navigate('/help')}
         />
       </Card>
+      <SubscriptionCard />
+      <Card>
+        <ExportRow />
+      </Card>
       <LeavingCard />
+      <OperatorLinks />
     </StackScreen>
   );
 }

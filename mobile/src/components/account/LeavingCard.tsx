@@ -3,17 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { useLeaving } from '@/hooks/account/useLeaving';
 import { plural } from '@/utils/plural';
 
 export function LeavingCard(): ReactElement {
-  const { unsynced, busy, signOut, deleteAccount } = useLeaving();
+  const { unsynced, busy, failure, signOut, deleteAccount } = useLeaving();
   const [asking, setAsking] = useState<'sign-out' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
   return (
     <Card>
       <ListRow icon="log-out-outline" label="Sign out" onPress={() => setAsking('sign-out')} />
       <ListRow icon="trash-outline" label="Delete account" onPress={() => setAsking('delete')} />
+      {failure ? <Notice kind="warm" text={failure} /> : null}
       {asking === 'sign-out' && (
         <ConfirmDialog
           title="Sign out?"
@@ -24,7 +26,7 @@ export function LeavingCard(): ReactElement {
           }
           confirmLabel={unsynced > 0 ? 'Sign out anyway' : 'Sign out'}
           busy={busy}
-          onConfirm={signOut}
+          onConfirm={() => signOut(close)}
           onCancel={close}
         />
       )}
@@ -34,10 +36,7 @@ export function LeavingCard(): ReactElement {
           message="Everything you have stored with us is erased for good. A store subscription goes on until you cancel it in the store."
           confirmLabel="Delete for good"
           busy={busy}
-          onConfirm={() => {
-            close();
-            deleteAccount();
-          }}
+          onConfirm={() => deleteAccount(close)}
           onCancel={close}
         />
       )}

@@ -12,6 +12,7 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Heading, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { OnboardingAnswers } from '@/hooks/account/useOnboarding';
+import { useReminders } from '@/hooks/account/useReminders';
 import { toggled } from '@/utils/toggled';
 
 type StepProps = {
@@ -85,16 +86,17 @@ export function AliasStep({ answers, answer, aliasProblem }: StepProps): ReactEl
 }
 
 export function ReminderStep({ answers, answer }: StepProps): ReactElement {
+  const { allow } = useReminders();
+  const change = async (reminderTime: string | null): Promise<void> => {
+    if (answers.reminderTime !== null || (await allow())) answer({ reminderTime });
+  };
   return (
     <>
       <Question
         title="A gentle nudge?"
         note="Only if you want one. It never says what this app is for."
       />
-      <ReminderChoice
-        time={answers.reminderTime}
-        onChange={(reminderTime) => answer({ reminderTime })}
-      />
+      <ReminderChoice time={answers.reminderTime} onChange={(time) => void change(time)} />
       <Notice icon="shield-checkmark-outline" text={SAFETY_NOTE.join('\n\n')}>
         <TextButton label="See crisis help" onPress={() => router.navigate('/help')} />
       </Notice>

@@ -1,28 +1,31 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { OperatorLinks } from '@/components/account/OperatorLinks';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { Heading, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { usePlans } from '@/hooks/paywall/usePlans';
-import { describeFailure } from '@/lib/notify';
+import type { Plans } from '@/hooks/paywall/usePlans';
+
+import { PlanChoice } from './PlanChoice';
 
 const BENEFITS = [
   'Urge tools as often as you need',
   'The coach with no daily limit',
   'Every lesson',
+  'Posting in the community',
 ];
 
-export function PlanOffer({ onUnlocked }: { onUnlocked: () => void }): ReactElement {
-  const { plans, busy, message, purchase, restore } = usePlans(onUnlocked);
-  const [pickedId, pick] = useState<string>();
-  const picked = plans.data?.find((plan) => plan.productId === pickedId) ?? plans.data?.[0];
+type PlanOfferProps = { lead: string; billing: Plans };
+
+export function PlanOffer({ lead, billing }: PlanOfferProps): ReactElement {
+  const { plans, paidUp, busy, purchase, restore } = billing;
   return (
     <>
+      <Text variant="lead">
+        {paidUp ? 'You are subscribed, and everything is unlocked.' : lead}
+      </Text>
       <Card className="gap-2">
         <Heading>With a subscription</Heading>
         {BENEFITS.map((benefit) => (
@@ -32,35 +35,10 @@ export function PlanOffer({ onUnlocked }: { onUnlocked: () => void }): ReactElem
           </View>
         ))}
       </Card>
-      {plans.isPending && <Text tone="muted">Fetching the plans…</Text>}
-      {plans.isError && (
-        <Notice text={describeFailure(plans.error)}>
-          <TextButton label="Try again" onPress={() => void plans.refetch()} />
-        </Notice>
-      )}
-      <View role="radiogroup" aria-label="Plans" className="gap-2">
-        {plans.data?.map((plan) => (
-          <OptionCard
-            key={plan.productId}
-            role="radio"
-            label={`${plan.price} a ${plan.period}`}
-            detail={plan.title}
-            selected={plan === picked}
-            onPress={() => pick(plan.productId)}
-          />
-        ))}
-      </View>
-      {message ? <Notice kind="warm" text={message} /> : null}
-      {picked && (
-        <>
-          <Button label="Subscribe" busy={busy} onPress={() => purchase(picked.productId)} />
-          <Text variant="small" tone="muted">
-            Renews every {picked.period} at {picked.price} until you cancel. Cancel in your store
-            account at least a day before it renews.
-          </Text>
-        </>
-      )}
+      {/* Play would sell a second plan on top of the first. */}
+      {!paidUp && <PlanChoice plans={plans} busy={busy} onPurchase={purchase} />}
       <TextButton label="Restore purchases" disabled={busy} onPress={restore} />
+      <OperatorLinks />
     </>
   );
 }

@@ -2,14 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
-import { notifyFailure } from '@/lib/notify';
+import { describeFailure, notify } from '@/lib/notify';
 import { services } from '@/services';
 
 interface Leaving {
   unsynced: number;
   busy: boolean;
-  signOut: () => void;
-  deleteAccount: () => void;
+  failure: string | null;
+  signOut: (onError: () => void) => void;
+  deleteAccount: (onError: () => void) => void;
 }
 
 export function useLeaving(): Leaving {
@@ -20,12 +21,13 @@ export function useLeaving(): Leaving {
       if (erase) await api.call('DELETE', '/account');
       await services.auth.signOut();
     },
-    onError: notifyFailure,
+    onSuccess: (_nothing, erased) => erased && notify('Your account is deleted. Take care.'),
   });
   return {
     unsynced,
     busy: leave.isPending,
-    signOut: () => leave.mutate(false),
-    deleteAccount: () => leave.mutate(true),
+    failure: leave.error && describeFailure(leave.error),
+    signOut: (onError) => leave.mutate(false, { onError }),
+    deleteAccount: (onError) => leave.mutate(true, { onError }),
   };
 }
