@@ -6,7 +6,7 @@ import { createSignal } from '../support/signal';
 import { coalesce, ignore } from '../support/turns';
 
 const UNSENT: Slot<{ time: string | null } | null> = { key: 'reminder-unsent.1', empty: null };
-/** What this device last answered. Forgotten while no reminder is wanted, unless it was a no. */
+/** What this device last answered. A yes is forgotten when the reminder is switched off. */
 const LAST_ANSWER: Slot<Permission | null> = { key: 'reminder-permission.1', empty: null };
 
 export function createReminders(
@@ -17,6 +17,8 @@ export function createReminders(
   const changed = createSignal();
   let state: ReminderState = { time: null, obstacle: null };
   let watching = false;
+  /** The stored account can lag behind the server's, so "none" at launch is not a switching off. */
+  let wasWanted = false;
 
   const wanted = (): string | null =>
     (values.get(UNSENT) ?? { time: account.get().user.reminderTime }).time ?? null;
@@ -63,7 +65,8 @@ export function createReminders(
   const align = coalesce(async () => {
     if (!watching) return;
     if (wanted() !== null || state.obstacle !== null) await checkPermission();
-    else if (values.get(LAST_ANSWER) === 'granted') values.clear(LAST_ANSWER).catch(ignore);
+    else if (wasWanted) values.clear(LAST_ANSWER).catch(ignore);
+    wasWanted = wanted() !== null;
     publish();
     if (!watching) return;
     tellServer().catch(ignore);

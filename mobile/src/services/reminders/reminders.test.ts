@@ -100,6 +100,19 @@ test('permission withdrawn while the app was closed switches it off', async () =
   expect([times(phone), accountTime(app)]).toEqual([[], null]);
 });
 
+test('a withdrawal counts even if the stored account had not caught up with the time', async () => {
+  const phone = system();
+  const app = await withAccountTime('20:30');
+  (await open(app)).stop();
+  const { account } = app.member;
+  account.adopt({ ...account.get(), user: { ...account.get().user, reminderTime: null } });
+  phone.status = 'denied';
+  await open(app);
+  await account.refresh();
+  await pass(0);
+  expect(accountTime(app)).toBeNull();
+});
+
 test.each([
   ['granted', ['20:30']],
   ['denied', []],
