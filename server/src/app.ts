@@ -6,7 +6,7 @@ import { useContainer, useExpressServer } from 'routing-controllers';
 import { Envelope } from './middlewares/envelope';
 import { answerErrors } from './middlewares/errors';
 import { checkMember, readClaims } from './middlewares/member';
-import { adoptMessageClasses, createMessageClasses } from './middlewares/messageClasses';
+import { adoptMessageClasses, type MessageClasses } from './middlewares/messageClasses';
 import { limitFloods, readJsonBody } from './middlewares/requestLimits';
 import { securityHeaders, serveWeb } from './middlewares/web';
 import type { AreaContext } from './modules/context';
@@ -27,7 +27,7 @@ useContainer(
 /** `classes` are those that the HTTP server was made with. */
 export function createApp(
   { config, logger, areas, signIns, tokens }: AreaContext,
-  classes = createMessageClasses(),
+  classes: MessageClasses,
 ): Express {
   const controllers = new Map(
     areas
