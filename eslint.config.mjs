@@ -62,7 +62,7 @@ export default defineConfig(
     ),
   },
   {
-    files: ['mobile/*.js', 'mobile/plugins/**', ...TESTS],
+    files: ['mobile/*.js', 'mobile/{bundling,plugins}/**', ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   layer(

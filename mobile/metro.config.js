@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const resolveForWeb = require('./bundling/resolveForWeb');
+
 const config = getDefaultConfig(__dirname);
+
+config.resolver.resolveRequest = resolveForWeb;
 
 // A module runs when it is first used, so that start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({

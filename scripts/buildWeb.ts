@@ -6,6 +6,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { expoExport } from './expoExport';
 
 const STAMP = 'mobile/dist/.sources';
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 function filesIn(folder: string, recursive: boolean): string[] {
   return readdirSync(folder, { recursive, withFileTypes: true })
@@ -19,8 +20,8 @@ function fingerprint(): string {
     'scripts/buildWeb.ts',
     'scripts/expoExport.ts',
     ...filesIn('mobile', false),
-    ...['core/src', 'mobile/src', 'mobile/assets', 'mobile/public'].flatMap((folder) =>
-      filesIn(folder, true),
+    ...['core/src', 'mobile/src', 'mobile/assets', 'mobile/public', 'mobile/bundling'].flatMap(
+      (folder) => filesIn(folder, true),
     ),
   ];
   const hash = createHash('sha256');
@@ -42,7 +43,7 @@ function compressBuild(): void {
 
 const current = fingerprint();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== current) {
-  expoExport(['web'], 'dist');
+  expoExport(['web'], 'dist', TREE_SHAKING);
   compressBuild();
   writeFileSync(STAMP, current);
 }
