@@ -1,5 +1,5 @@
 import type { Lesson } from '@companion/core/model/lesson';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
@@ -19,6 +19,8 @@ import { SourcesCard } from './SourcesCard';
 
 export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const { page, pageCount, turnTo, answer, choose, completed, finish } = useLessonReader(lesson);
+  // The dots answer a turn, and the card follows.
+  const drawnPage = useDeferredValue(page);
   const pages = [
     ...lesson.cards.map((card, index) => (
       <CardPage key={card.heading} card={card} title={index === 0 ? lesson.title : undefined} />
@@ -58,7 +60,7 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
         </>
       }
     >
-      <Pager pages={pages} page={page} onTurn={turnTo} />
+      <Pager pages={pages} page={drawnPage} onTurn={turnTo} />
     </StackScreen>
   );
 }

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useKeyboardOpen } from '@/hooks/ui/useKeyboardOpen';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 
 const TABS: readonly { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Home', icon: 'home-outline' },
@@ -15,8 +16,17 @@ const TABS: readonly { route: string; label: string; icon: IconName }[] = [
 ];
 
 export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  // The capsule moves first, since a tab's first drawing takes longer than a frame.
+  const [asked, setAsked] = useState<string | null>(null);
+  async function open(route: string): Promise<void> {
+    setAsked(route);
+    await afterNextFrame();
+    navigation.navigate(route);
+    setAsked(null);
+  }
+
   if (useKeyboardOpen()) return null;
-  const current = state.routes[state.index]?.name;
+  const current = asked ?? state.routes[state.index]?.name;
   return (
     <View
       role="tablist"
@@ -31,7 +41,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
             role="tab"
             label={label}
             aria-selected={active}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => void open(route)}
             className={`flex-row items-center justify-center gap-1.5 rounded-full ${active ? 'bg-on-chrome px-3.5' : 'bg-chrome-well'}`}
           >
             <Icon name={icon} tone={active ? 'onMain' : 'onChrome'} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PHONE_WIDTH } from '@/design-system/shape';
 
+import { Later } from './Later';
 import { RoundButton } from './RoundButton';
 import { Heading } from './Text';
 
@@ -19,8 +20,6 @@ type SheetProps = { title: string; onClose: () => void; children: ReactNode };
  * Escape and Android's back button. A swipe down or a tap outside closes it too.
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   return (
     <Modal
       transparent
@@ -30,44 +29,56 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <View className="flex-1 items-center bg-scrim">
-        <GestureHandlerRootView style={{ flex: 1, width: '100%', maxWidth: PHONE_WIDTH }}>
-          <View
-            className="flex-1"
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <BottomSheet
-            enablePanDownToClose
-            onClose={onClose}
-            // Room for over-dragging lies off screen, and a browser scrolls into it when focus arrives.
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            animationConfigs={SLIDE}
-            maxDynamicContentSize={(height - top) * TALLEST_SHARE}
-            // The library's own parts call themselves sliders, and hide their content from VoiceOver.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={Ground}
-            handleComponent={Handle}
-          >
-            <BottomSheetScrollView>
-              <View
-                className="gap-3 px-5"
-                style={{ paddingBottom: bottom + 20 }}
-                onAccessibilityEscape={onClose}
-              >
-                <View className="flex-row items-center gap-3">
-                  <Heading className="flex-1">{title}</Heading>
-                  <RoundButton ground="page" icon="close" label="Close" onPress={onClose} />
-                </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
+        <Later>
+          <Panel title={title} onClose={onClose}>
+            {children}
+          </Panel>
+        </Later>
       </View>
     </Modal>
+  );
+}
+
+function Panel({ title, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, width: '100%', maxWidth: PHONE_WIDTH }}>
+      <View
+        className="flex-1"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <BottomSheet
+        enablePanDownToClose
+        onClose={onClose}
+        // Room for over-dragging lies off screen, and a browser scrolls into it when focus arrives.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        animationConfigs={SLIDE}
+        maxDynamicContentSize={(height - top) * TALLEST_SHARE}
+        // The library's own parts call themselves sliders, and hide their content from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
+      >
+        <BottomSheetScrollView>
+          <View
+            className="gap-3 px-5"
+            style={{ paddingBottom: bottom + 20 }}
+            onAccessibilityEscape={onClose}
+          >
+            <View className="flex-row items-center gap-3">
+              <Heading className="flex-1">{title}</Heading>
+              <RoundButton ground="page" icon="close" label="Close" onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
   );
 }
 

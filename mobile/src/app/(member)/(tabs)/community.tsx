@@ -1,5 +1,5 @@
 import type { Topic } from '@companion/core/model/community';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { EmptyCard } from '@/components/community/EmptyCard';
 import { FeedHeader } from '@/components/community/FeedHeader';
@@ -12,7 +12,7 @@ import { openScreen } from '@/lib/navigation';
 
 export default function CommunityRoute(): ReactElement {
   const [topic, setTopic] = useState<Topic | null>(null);
-  const { items, paging } = useFeed(topic);
+  const { items, paging } = useFeed(useDeferredValue(topic));
   const bottomRoom = useTabBarRoom();
   return (
     <TabScreen title="Community" scrolls={false}>
