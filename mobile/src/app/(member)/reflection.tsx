@@ -9,6 +9,7 @@ import { StackScreen } from '@/components/navigation/StackScreen';
 import { ReflectionQuestions } from '@/components/reflection/ReflectionQuestions';
 import { ReflectionSaved } from '@/components/reflection/ReflectionSaved';
 import { Button } from '@/components/ui/Button';
+import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useRecord } from '@/hooks/records/useRecords';
@@ -68,14 +69,17 @@ export default function ReflectionRoute(): ReactElement {
         <TextButton label="Undo my changes" onPress={form.discardDraft} />
       )}
       {(existing || form.hasDraft) && (
-        <DeleteRecord
-          noun={existing ? 'reflection' : 'draft'}
-          onDelete={() => {
-            goBack();
-            form.discardDraft();
-            if (existing) void writer.remove('reflection', existing.id);
-          }}
-        />
+        <Later>
+          {' '}
+          <DeleteRecord
+            noun={existing ? 'reflection' : 'draft'}
+            onDelete={() => {
+              goBack();
+              form.discardDraft();
+              if (existing) void writer.remove('reflection', existing.id);
+            }}
+          />
+        </Later>
       )}
     </StackScreen>
   );

@@ -10,7 +10,7 @@ import {
   type RankedTool,
 } from '@companion/core/rules/urge/toolOrder';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { useAccount, useIsInCrisis, useIsSubscribed } from '@/hooks/account/useAccount';
@@ -18,6 +18,8 @@ import { useDeviceValue } from '@/hooks/records/useDeviceValue';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRecordWriter } from '@/hooks/records/useRecordWriter';
 import { useToday } from '@/hooks/ui/useClock';
+import { afterNextFrame } from '@/lib/afterNextFrame';
+import { openScreen } from '@/lib/navigation';
 
 import { RUNNING_SESSION, SESSIONS_BEGUN, SPENT_SESSIONS } from './slots';
 import { useRunningSession } from './useRunningSession';
@@ -57,9 +59,8 @@ export function useUrgePicker(askedType: UrgeType | undefined, fromCoach: boolea
   const access = { entitled: useIsSubscribed(), inCrisis: useIsInCrisis() };
   const atLimit = !canStartSession(spent, useToday(), access);
 
-  // Start shows that it was pressed before the session's screen is built.
-  const starting = useRunningSession() !== null;
-  const isRunning = useDeferredValue(starting);
+  const [starting, setStarting] = useState(false);
+  const isRunning = useRunningSession() !== null;
   useFocusEffect(
     useCallback(() => {
       if (isRunning) router.replace('/urge/session');
@@ -85,14 +86,17 @@ export function useUrgePicker(askedType: UrgeType | undefined, fromCoach: boolea
     setAnswers((held) => ({ ...held, ...(reranks && { toolId: null }), ...change }));
   }
 
-  function start() {
-    if (values.get(RUNNING_SESSION)) return;
+  async function start() {
     const now = Date.now();
     const stamp = localStamp(now);
     if (!canStartSession(spent, stamp.localDate, access)) {
-      router.navigate('/paywall?reason=tools');
+      openScreen('/paywall?reason=tools');
       return;
     }
+    // Start shows that it was pressed before the session is made.
+    setStarting(true);
+    await afterNextFrame();
+    if (values.get(RUNNING_SESSION)) return;
     const session = startSession(
       {
         ...situation,
@@ -111,5 +115,15 @@ export function useUrgePicker(askedType: UrgeType | undefined, fromCoach: boolea
     setBegun(begun + 1);
   }
 
-  return { ...answers, ...situation, toolId, minutes, tools, atLimit, starting, answer, start };
+  return {
+    ...answers,
+    ...situation,
+    toolId,
+    minutes,
+    tools,
+    atLimit,
+    starting,
+    answer,
+    start: () => void start(),
+  };
 }
