@@ -14,10 +14,10 @@ const BELOW_HEADER = 76;
 /** Nothing until the first notice, which keeps the toast library out of start-up. */
 export function Toasts(): ReactElement | null {
   const notice = useDeferredValue(useSyncExternalStore(notices.subscribe, notices.latest));
-  return notice && <ToastHost notice={notice} />;
+  return notice && <NoticeToaster notice={notice} />;
 }
 
-function ToastHost({ notice }: { notice: PassingNotice }): ReactElement {
+function NoticeToaster({ notice }: { notice: PassingNotice }): ReactElement {
   const theme = useTheme();
   useEffect(() => void toast(notice.message, { id: notice.message }), [notice]);
   return (
