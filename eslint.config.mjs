@@ -62,6 +62,19 @@ export default defineConfig(
     ),
   },
   {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Heading|Title)$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A browser ignores a space outside Text, but a phone throws.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/*.js', 'mobile/{bundling,plugins}/**', ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

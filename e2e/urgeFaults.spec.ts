@@ -37,6 +37,7 @@ async function finishAndGoHome(page: Page) {
   await button(page, 'Finish').click();
   await rateUrge(page, 3, 'Rode it out');
   await button(page, 'Skip').click();
+  await expect(page).toHaveURL('/');
 }
 
 async function expectPaywall(page: Page) {

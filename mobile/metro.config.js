@@ -1,11 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const resolveForWeb = require('./bundling/resolveForWeb');
+const resolveForRelease = require('./bundling/resolveForRelease');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.resolveRequest = resolveForWeb;
+config.resolver.resolveRequest = resolveForRelease;
 
 // A module runs when it is first used, so that start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({

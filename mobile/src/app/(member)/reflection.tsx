@@ -70,7 +70,6 @@ export default function ReflectionRoute(): ReactElement {
       )}
       {(existing || form.hasDraft) && (
         <Later>
-          {' '}
           <DeleteRecord
             noun={existing ? 'reflection' : 'draft'}
             onDelete={() => {
