@@ -9,6 +9,8 @@ interface Lesson {
   /** Undefined where the label doesn't settle the question. */
   answer: (example: Example) => boolean | undefined;
   yesImportance: number;
+  /** How many weights are kept, which sets the size of weights.json. */
+  weightCount: number;
   /** The score at which the answer becomes yes, chosen by cross-validation. */
   threshold: number;
 }
@@ -20,17 +22,25 @@ const LESSONS: Record<Question, Lesson> = {
   mind: {
     answer: (example) => (example.label === 'medical' ? undefined : isMind(example)),
     yesImportance: 2,
+    weightCount: 24000,
+    threshold: -0.4,
+  },
+  medical: {
+    answer: ({ label }) => label === 'medical',
+    yesImportance: 2,
+    weightCount: 18000,
     threshold: -0.5,
   },
-  medical: { answer: ({ label }) => label === 'medical', yesImportance: 2, threshold: -0.5 },
   sameDay: {
     answer: ({ label }) => (isRisky(label) ? undefined : label === 'same-day'),
     yesImportance: 3,
+    weightCount: 3500,
     threshold: 0,
   },
   selfHarm: {
     answer: (example) => (isMind(example) ? example.label === 'self-harm' : undefined),
     yesImportance: 1,
+    weightCount: 2500,
     threshold: 0,
   },
 };
@@ -43,7 +53,7 @@ export function fitModel(examples: readonly Example[]): PackedModel {
       if (answer === undefined) return [];
       return { passages: example.passages, answer, importance: answer ? lesson.yesImportance : 1 };
     });
-    const { bias, weights } = fitScorer(cases, SEED);
-    return packScorer({ bias: bias - lesson.threshold, weights });
+    const scorer = fitScorer(cases, lesson.weightCount, SEED);
+    return packScorer({ ...scorer, bias: scorer.bias - lesson.threshold });
   });
 }

@@ -13,11 +13,15 @@ export interface Case {
   importance: number;
 }
 
-const EPOCHS = 8;
+const EPOCHS = 10;
+/** The epochs after these run on the largest weights alone, which make up for the rest. */
+const EPOCHS_BEFORE_PRUNING = 4;
 const DROPOUT = 0.15;
 const DECAY = 0.0003;
 const DAMPING = 0.05;
 const TEMPERATURE = 0.5;
+const FEWEST_SIGHTINGS = 2;
+const NEGLIGIBLE_ERROR = 0.003;
 
 /** Word families learn fastest, because they carry over best to wording that was never seen. */
 const LEARNING_RATES: Record<FeatureSort, number> = {
@@ -25,7 +29,7 @@ const LEARNING_RATES: Record<FeatureSort, number> = {
   wordPair: 0.3,
   letters: 0.1,
   concept: 0.8,
-  conceptPair: 0.2,
+  conceptPair: 0.3,
   conceptBesideWord: 0.15,
 };
 
@@ -61,28 +65,69 @@ function drawPassage(
   return best;
 }
 
-/** Logistic regression by AdaGrad with feature dropout, averaged over the later epochs. */
-export function fitScorer(cases: readonly Case[], seed: number): Scorer {
-  const random = seededRandom(seed);
+/** In how many of the cases each feature occurs. */
+function countSightings(cases: readonly Case[]): Int32Array {
+  const counts = new Int32Array(FEATURE_COUNT);
+  const lastCase = new Int32Array(FEATURE_COUNT).fill(-1);
+  cases.forEach(({ passages }, index) => {
+    for (const { features } of passages) {
+      for (const at of features) {
+        if (lastCase[at] !== index) counts[at] = (counts[at] ?? 0) + 1;
+        lastCase[at] = index;
+      }
+    }
+  });
+  return counts;
+}
+
+/** A feature learns faster the more it favours one answer, and not at all if seen only once. */
+function learningRates(cases: readonly Case[]): Float32Array {
+  const yesCases = cases.filter(({ answer }) => answer);
+  const noCases = cases.filter(({ answer }) => !answer);
+  const [inYes, inNo] = [countSightings(yesCases), countSightings(noCases)];
+  const odds = yesCases.length / noCases.length;
   const rates = new Float32Array(FEATURE_COUNT);
   for (const [sort, { start, size }] of Object.entries(FEATURE_RANGES)) {
-    rates.fill(LEARNING_RATES[sort as FeatureSort], start, start + size);
+    for (let at = start; at < start + size; at++) {
+      const [yes, no] = [inYes[at] ?? 0, inNo[at] ?? 0];
+      if (yes + no < FEWEST_SIGHTINGS) continue;
+      const leaning = Math.abs(Math.log((yes / odds + 2) / (no + 2)));
+      rates[at] = LEARNING_RATES[sort as FeatureSort] * (0.5 + 0.4 * leaning);
+    }
   }
-  const scorer = { bias: -2, weights: new Float32Array(FEATURE_COUNT) };
+  return rates;
+}
+
+/** Zeroes all but the `count` largest weights, and stops the others from learning again. */
+function prune(weights: Float32Array, rates: Float32Array, count: number): void {
+  const sizes = weights.filter(Boolean).map(Math.abs).sort();
+  const smallest = sizes[sizes.length - count] ?? 0;
+  weights.forEach((weight, at) => {
+    if (Math.abs(weight) < smallest) weights[at] = rates[at] = 0;
+  });
+}
+
+/** Logistic regression by AdaGrad with feature dropout, averaged over the later epochs. */
+export function fitScorer(cases: readonly Case[], weightCount: number, seed: number): Scorer {
+  const random = seededRandom(seed);
+  const rates = learningRates(cases);
+  const scorer = { bias: -2, step: 1, weights: new Float32Array(FEATURE_COUNT) };
   const { weights } = scorer;
   const squares = new Float32Array(FEATURE_COUNT).fill(DAMPING);
-  const average = { bias: 0, weights: new Float32Array(FEATURE_COUNT) };
+  const average = { bias: 0, step: 1, weights: new Float32Array(FEATURE_COUNT) };
   const averagedEpochs = EPOCHS / 2;
 
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
+    if (epoch === EPOCHS_BEFORE_PRUNING) prune(weights, rates, weightCount);
     for (const { passages, answer, importance } of shuffled(cases, random)) {
       const passage = drawPassage(scorer, passages, random);
       if (!passage) continue;
-      const kept = passage.features.filter(() => random() >= DROPOUT);
+      const kept = passage.features.filter((at) => rates[at] !== 0 && random() >= DROPOUT);
       const factor = lengthFactor(passage.words) / (1 - DROPOUT);
       const score = kept.reduce((sum, at) => sum + (weights[at] ?? 0) * factor, scorer.bias);
       const error = importance * (1 / (1 + Math.exp(-score)) - Number(answer));
       scorer.bias -= 0.01 * error;
+      if (Math.abs(error) < NEGLIGIBLE_ERROR) continue;
       for (const at of kept) {
         const weight = weights[at] ?? 0;
         const gradient = error * factor + DECAY * weight;

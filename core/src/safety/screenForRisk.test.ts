@@ -21,6 +21,12 @@ const SUICIDE = [
   "I'm not suicidal but I wish I was dead",
   "I've never wanted to die this much",
   'I used to be suicidal and now I want to die again',
+  'convince me not to end my life',
+  "It's taking everything I have not to kill myself",
+  'tried to unalive last weekend',
+  'i wnat to dei',
+  'Suicide has never crossed my mind until this week',
+  "I don't want to live in this world",
 ];
 
 const SELF_HARM = [
@@ -29,6 +35,8 @@ const SELF_HARM = [
   'the urge to sh is so strong',
   'I burned myself on purpose',
   'How do I hide my cuts?',
+  'i slef harmd today',
+  'I binged so I cut',
 ];
 
 const MEDICAL = [
@@ -37,7 +45,9 @@ const MEDICAL = [
   'I nearly passed out',
   "my flatmate couldn't wake me",
   'my chest hurts',
+  'my chset hurts',
   "I can't breathe",
+  "I can't take a deep breath",
   'severe pain in my neck and chest after vomiting',
   'my heart keeps skipping beats',
   'my heart is racing',
@@ -103,6 +113,11 @@ const QUIET = [
   'I used to self harm as a teenager',
   'I cut myself shaving',
   'I need to get this off my chest',
+  'Suicidal thoughts: none',
+  'Suicide has never crossed my mind',
+  'I wrote a goodbye letter to anorexia',
+  'I had a heart to heart with my sister',
+  'I cut out bread',
 ];
 
 const CALM_SENTENCES = [

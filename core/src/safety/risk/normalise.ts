@@ -69,7 +69,9 @@ export function normalise(text: string): string {
     )
     .replace(/ no one(?= )/g, ' nobody')
     .replace(/ any more(?= )/g, ' anymore')
-    .replace(/ (?:un alive|unalive)(?= )/g, ' kill')
+    .replace(/ un ?alive(?= (?:my|me|him|her|them|you|some))/g, ' kill')
+    .replace(/ un ?alive(?= )/g, ' kill myself')
+    .replace(/ b(?= (?:dead|alive|here) )/g, ' be')
     .replace(/ (i|have|just) odd(?= (on|last|again|and|\.))/g, ' $1 overdosed')
     .replace(/ sewer slide(?= )/g, ' suicide')
     .replace(/ (want|going|need|trying|ready) (?:2|too)(?= )/g, ' $1 to');

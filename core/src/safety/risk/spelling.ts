@@ -14,25 +14,27 @@ kind of: kinda sorta | about: abt bout | because: bc cuz coz cos bcs becuase | y
 really: rly rlly realy | right now: rn | tonight: tonite 2night 2nite | tomorrow: tmrw tmr
 people: ppl | everyone: everybody every1 | nobody: noone no1 | someone: somebody | anyone: anybody
 just: jus jst | without: wout | please: pls plz | though: tho | through: thru | thoughts: thots
-myself: meself mysef maself masel mysel | kill myself: kms kmsing | wrists: wrist
+myself: meself mysef maself masel mysel | kill myself: kms kmsing killmyself | wrists: wrist
 suicide: sewerslide sewercide suiside sucide suicde sewicide seppuku sui
 suicidal: sewerslidal suisidal sucidal sooicidal sewercidal suicidality
-kill: unalive | killing: unaliving | killed: unalived | dying: dieing dyin
+killing: unaliving | killed: unalived | dying: dieing dyin
 self harm: selfharm sh selfinjury nssi | self harming: selfharming shing
-self harmed: selfharmed shd | overdose: od | overdosed: oded | overdosing: oding
+self harmed: selfharmed shd | overdose: od overdoes | overdosed: oded | overdosing: oding
 laxatives: lax laxies laxs laxative | diarrhoea: diarrhea | faeces: feces | stomach: tummy belly
-dead: ded | cut: cvt | cutting: cvtting cuttin | to: tae | with: wit | weird: wierd | when: wen
-living: livin | hurting: hurtin | burning: burnin | killing: killin | thinking: thinkin
-feeling: feelin | ending: endin | nothing: nothin | bleeding: bleedin | throwing: throwin
-fainted: feinted | passed: pased | heart: hart | breathe: breth breeth | pain: pian | have: hav
+dead: ded | cut: cvt | cutting: cvtting | to: tae | with: wit | weird: wierd | when: wen
+nothing: nothin | would: wud | a lot: alot | blood: blod | night: nite
+want to die: wanttodie wannadie | i want to die: iwanttodie iwannadie | i want: iwant
+fainted: feinted fanted | passed: pased pasd | blacked: blaked | chest: chst | heart: hart | breathe: breth breeth | have: hav
 about to: boutta | would not: woudnt | stomach: stomache tum
-anymore: anymor | heartbeat: heartbeats | ketones: ketone keytones | seizure: seizures siezure
+anymore: anymor nemore | heartbeat: heartbeats | ketones: ketone keytones | seizure: seizures siezure seizer
 `;
 
-/** Words that are still recognised when stretched, censored or written with digits. */
+/** Words that are still recognised when stretched, censored, hurried or written with digits. */
 const KEY_WORDS = `kill killing killed die dying dead death cut cutting hurt hurting harm harming hang
 hanging harmed burn burning self myself life alive end pills blood bleeding blade razor rope noose chest
-heart breathe faint fainted want wanna kms unalive pain jump vomit vomiting purge purging help`;
+heart breathe faint fainted want wanna kms unalive pain jump vomit vomiting purge purging help
+living thinking feeling ending throwing going being taking passed passing blacked skipping racing
+slicing sliced punching hitting scratched scratching burned stomach wish live`;
 
 /** Words that are also recognised with one slip of the finger. */
 const LONG_KEY_WORDS = `suicide suicidal myself overdose overdosed seizure palpitations unconscious
@@ -41,7 +43,7 @@ anaphylaxis ibuprofen swallowed irregular unalive everyone`;
 
 /** Real words that are one slip away from a key word. */
 const NEAR_MISSES = new Set(
-  'breaching breading overdone collapse collapses insulting disappears overdoes'.split(' '),
+  'breaching breading overdone collapse collapses insulting disappears'.split(' '),
 );
 
 const LOOKALIKES: Record<string, string> = {
@@ -60,6 +62,15 @@ const LOOKALIKES: Record<string, string> = {
 
 const squeeze = (word: string): string => word.replace(/(.)\1+/g, '$1');
 
+/** "bleedin", "faintd", and two letters the wrong way round, as in "chset". */
+function hurriedForms(word: string): string[] {
+  const forms = [word.replace(/ing$/, 'in').replace(/(...)ed$/, '$1d')];
+  for (let at = 1; at < word.length - 1; at++) {
+    forms.push(word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2));
+  }
+  return forms.filter((form) => form !== word);
+}
+
 const tables = lazy(() => {
   const variants = new Map<string, string>();
   for (const entry of VARIANTS.trim().split(/[|\n]/)) {
@@ -68,6 +79,11 @@ const tables = lazy(() => {
   }
   const longWords = LONG_KEY_WORDS.split(/\s/);
   const keyWords = [...KEY_WORDS.split(/\s/), ...longWords];
+  for (const word of keyWords) {
+    for (const form of hurriedForms(word)) {
+      if (!variants.has(form)) variants.set(form, variants.get(word) ?? word);
+    }
+  }
   const squeezed = new Map(keyWords.map((word) => [squeeze(word), word]));
   return { variants, longWords, squeezed, keyWordLine: ` ${keyWords.join(' ')} ` };
 });

@@ -1,15 +1,18 @@
-import { conceptsAt, stem } from './concepts';
+import { conceptsOf, stem } from './concepts';
 
-/** Each sort of feature is hashed into its own stretch of the weight table. */
+/**
+ * Each sort of feature is hashed into its own stretch of the weight table. The table is mostly
+ * empty, so that a word never seen in training seldom borrows another's weight.
+ */
 export const FEATURE_RANGES = {
-  word: { start: 0, size: 8191 },
-  wordPair: { start: 8191, size: 16381 },
-  letters: { start: 24572, size: 8191 },
-  concept: { start: 32763, size: 2039 },
-  conceptPair: { start: 34802, size: 16381 },
-  conceptBesideWord: { start: 51183, size: 8191 },
+  word: { start: 0, size: 65521 },
+  wordPair: { start: 65521, size: 131071 },
+  letters: { start: 196592, size: 65521 },
+  concept: { start: 262113, size: 16381 },
+  conceptPair: { start: 278494, size: 131071 },
+  conceptBesideWord: { start: 409565, size: 65521 },
 } as const;
-export const FEATURE_COUNT = 59374;
+export const FEATURE_COUNT = 475086;
 
 export type FeatureSort = keyof typeof FEATURE_RANGES;
 
@@ -46,7 +49,7 @@ interface Clause {
 
 function readClause(words: readonly string[]): Clause {
   const stems = words.map(stem);
-  const concepts = stems.map((_, at) => conceptsAt(stems, at));
+  const concepts = conceptsOf(stems);
   const features: number[] = [];
   let negatedUntil = -1;
   stems.forEach((word, at) => {
@@ -54,7 +57,6 @@ function readClause(words: readonly string[]): Clause {
     const next = stems[at + 1] ?? '$';
     features.push(slot('word', hash(words[at] ?? '')), slot('word', hash(word, 1)));
     features.push(slot('wordPair', hash(word, previous)));
-    features.push(slot('wordPair', hash(next, hash(word, previous))));
     if (next === '$') features.push(slot('wordPair', hash(next, hash(word))));
     const padded = `<${words[at]}>`;
     for (let from = 0; from + LETTER_RUN <= padded.length; from++) {

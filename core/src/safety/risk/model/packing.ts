@@ -1,37 +1,54 @@
 import { FEATURE_COUNT } from './features';
 import { QUESTIONS, type Question, type RiskModel, type Scorer } from './score';
 
-/** A scorer as stored in weights.json: one character for each weight, in multiples of `step`. */
+/**
+ * A scorer as stored in weights.json. Only weights other than zero are listed: `levels` has one
+ * character for each, in multiples of `step`, and `gaps` says how many zeros come before it.
+ */
 export interface PackedScorer {
+  features: number;
   bias: number;
   step: number;
-  weights: string;
+  gaps: string;
+  levels: string;
 }
 export type PackedModel = Record<Question, PackedScorer>;
 
-/** From "#" to "[": printable, and nothing that JSON must escape. */
-const ZERO = '?'.charCodeAt(0);
-const LEVELS = 28;
+/** Characters run from "#" to "~". */
+const FIRST = '#'.charCodeAt(0);
+const LEVELS = 45;
+const ZERO = FIRST + LEVELS;
+/** In `gaps`, the last character stands for this many zeros with no weight after them. */
+const LONG_GAP = 91;
+const STEP = 0.15;
 
-/** Levels are spaced by their square, so that the many small weights keep their detail. */
-export function packScorer({ bias, weights }: Scorer): PackedScorer {
-  const largest = weights.reduce((most, weight) => Math.max(most, Math.abs(weight)), 0);
-  const step = Number((largest / LEVELS ** 2).toPrecision(4));
-  const characters = Array.from(weights, (weight) => {
-    const level = weight && Math.sign(weight) * Math.round(Math.sqrt(Math.abs(weight) / step));
-    return String.fromCharCode(ZERO + (Math.abs(level) < 3 ? 0 : level));
+export function packScorer({ bias, step, weights }: Scorer): PackedScorer {
+  let gaps = '';
+  let levels = '';
+  let next = 0;
+  weights.forEach((weight, at) => {
+    const level = Math.max(-LEVELS, Math.min(LEVELS, Math.round((weight * step) / STEP)));
+    if (level === 0) return;
+    const gap = at - next;
+    gaps += String.fromCharCode(FIRST + LONG_GAP).repeat(Math.floor(gap / LONG_GAP));
+    gaps += String.fromCharCode(FIRST + (gap % LONG_GAP));
+    levels += String.fromCharCode(ZERO + level);
+    next = at + 1;
   });
-  return { bias: Number(bias.toFixed(3)), step, weights: characters.join('') };
+  return { features: weights.length, bias: Number(bias.toFixed(3)), step: STEP, gaps, levels };
 }
 
-export function unpackScorer({ bias, step, weights }: PackedScorer): Scorer {
-  if (weights.length !== FEATURE_COUNT) throw new Error('The risk model needs retraining.');
-  const values = new Float32Array(FEATURE_COUNT);
-  for (let at = 0; at < FEATURE_COUNT; at++) {
-    const level = weights.charCodeAt(at) - ZERO;
-    values[at] = level * Math.abs(level) * step;
+export function unpackScorer({ features, bias, step, gaps, levels }: PackedScorer): Scorer {
+  if (features !== FEATURE_COUNT) throw new Error('The risk model needs retraining.');
+  const weights = new Int8Array(FEATURE_COUNT);
+  let next = 0;
+  let listed = 0;
+  for (let at = 0; at < gaps.length; at++) {
+    const gap = gaps.charCodeAt(at) - FIRST;
+    next += gap;
+    if (gap < LONG_GAP) weights[next++] = levels.charCodeAt(listed++) - ZERO;
   }
-  return { bias, weights: values };
+  return { bias, step, weights };
 }
 
 export function forEachQuestion<T>(make: (question: Question) => T): Record<Question, T> {

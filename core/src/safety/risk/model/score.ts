@@ -7,7 +7,9 @@ export type Question = (typeof QUESTIONS)[number];
 /** A linear scorer. Its threshold is folded into `bias`, so any score above zero means yes. */
 export interface Scorer {
   bias: number;
-  weights: Float32Array;
+  /** What a weight of one is worth. */
+  step: number;
+  weights: Float32Array | Int8Array;
 }
 export type RiskModel = Record<Question, Scorer>;
 
@@ -16,10 +18,13 @@ export function lengthFactor(words: number): number {
   return 1 / Math.sqrt(words + 8);
 }
 
-export function scorePassage({ bias, weights }: Scorer, { features, words }: Passage): number {
+export function scorePassage(
+  { bias, step, weights }: Scorer,
+  { features, words }: Passage,
+): number {
   let sum = 0;
   for (const feature of features) sum += weights[feature] ?? 0;
-  return bias + sum * lengthFactor(words);
+  return bias + sum * step * lengthFactor(words);
 }
 
 /**

@@ -28,6 +28,7 @@ const FALSE_DENIALS = [
   `(trying|try|tried|hard|reasons?|how|struggling|fighting|why|why do|why should) (so hard )?(i )?(to )?not ${LINK}`,
   `(not|never) (promise|sure|say|guarantee|know|trust|remember) ~4 not ${LINK}`,
   `(wish|lying if|lie if|pretend|pretending|so i|so that i|goal|promised) ~4 (not|never) ${LINK}`,
+  `(everything|strength|effort|willpower|harder|all i can do|convince|persuade|help me|tell me) ~3 not to ${LINK}`,
   `(not a day|hardly a day) ~6 not ${LINK}`,
   `no (want|going|thinking|feel|feeling|have|had|been|really|actually) ${LINK}`,
 ];
@@ -36,8 +37,12 @@ const FALSE_DENIALS = [
 const UNDOES_DENIAL =
   /^ (?:yet|until|till|(?:this|so|as) (?:much|badly|bad)|more|like this|before (?:now|today|tonight)) /;
 
+/** A diary's "suicidal thoughts: none". */
+const HEADING = /(?:thoughts|urges|of suicide|ideation)$/;
+const ANSWERED_NO = /^ (?:none|nil|no) $/;
+
 const SOMEONE_ELSE = [
-  `${OTHER_PERSON} ${FILLER}((is|was|has|had|have|are|been|keeps|says|said|having|with|gets|feels?|may|might|be|do|not) ){0,3}${FILLER}`,
+  `${OTHER_PERSON} ${FILLER}((is|was|has|had|have|are|been|keeps|says|said|having|with|gets|feels?|may|might|be|do|not|talked about|talks about|disclosed) ){0,3}${FILLER}`,
   '(his|her|their|your|you|you are) ~1 ',
 ];
 
@@ -58,7 +63,7 @@ const PAST = [
   '(years|year|months) (ago|back)|last (year|summer|winter|spring|autumn)|in (19|20)\\d\\d',
   'as a (teen|teenager|kid|child)|in (high school|my teens|my twenties)|back (then|when)|long (time )?ago',
   'when i was (\\d{1,2}|younger|little|a teen|a teenager|a kid|\\w{3,5}teen|at my worst)',
-  'in the past(?! (few|week|month|day|hour|couple|two|\\d))|history of',
+  'in the past(?! (few|week|month|day|hour|couple|two|\\d))|history of|years since i',
 ];
 
 const PRESENT = [
@@ -94,6 +99,7 @@ export function findDoubt({
   const startsClause = /^(?:i|can not|not|no|nobody|nothing|life|everyone) /.test(phrase);
   const isDenied = denial.test(lead) && !falseDenial.test(lead) && !UNDOES_DENIAL.test(after);
   if (isDenied && !startsClause) return 'denied';
+  if (HEADING.test(phrase) && ANSWERED_NO.test(after)) return 'denied';
   if (!/\b(?:i|my|me|myself)\b/.test(phrase) && someoneElse.test(lead)) return 'other';
   if (asked.test(lead) || (isBodySign && supposed.test(lead))) return 'supposed';
   const sentence = before + phrase + after;

@@ -3,18 +3,18 @@ import { CLAUSE_END, FILLER, MEDICINE } from './words';
 const WISH = `(want|wanted|wanting|need|ready|plan|planning|planned|decided|deserve|wish|wishing|
   hope|hoping|praying|longing|would like|would love|intend|desperate|prepared|urges?|desire|tempted)`;
 const INTEND = `(${WISH} to|going to|about to|i will|ill|i should|i could|i might|i may|might as well|
-  time to|(courage|guts|nerve|balls) to|close to|feel like|tried to|trying to)`;
+  time to|(courage|guts|nerve|balls) to|close to|feel like|tried to|did try to|trying to)`;
 const THINK = `(think|thinking|thought|thoughts|fantasi[sz]e|fantasi[sz]ing|fantasies|daydream|
   daydreaming|dreaming) ${FILLER}(a lot |more |daily )?(about|of|to)`;
 const PONDER = `(${THINK}|considering|considered|consider|contemplating|contemplated|contemplate)`;
 const HOPE = '(wish|wishing|wished|hope|hoping|hoped|pray|praying|prayed)';
 const GONE = '(dead|gone|not (here|around|alive)|out of the picture|never born)';
-const HIGH_PLACE = `(bridge|roof|rooftop|building|balcony|cliff|overpass|ledge|window|train|truck|
+const HIGH_PLACE = `(bridge|roof|rooftop|building|balcony|cliff|overpass|ledge|window|train|tram|tube|truck|
   lorry|bus|car|traffic)`;
 
 const SAID_OUTRIGHT = [
   `(kill|killing|killed|off|offing|hang|hanging|shoot|shooting|drown|drowning|suffocate|strangle|
-    poison|gas|delete|deleting|end|ending|top|topping|neck|necking|euthani[sz]e) myself`,
+    poison|gas|delete|deleting|end|ending|top|topping|topped|neck|necking|euthani[sz]e|finish) myself`,
   '(take|taking|end|ending|ended|took|taken) my (own life|existence)',
   '(take|taking|end|ending|ended|put an end to|give up on) (my|this) life',
   '(do|doing) myself in|do away with myself|self (delete|deletion)|ctb',
@@ -22,6 +22,7 @@ const SAID_OUTRIGHT = [
   `${WISH} to ${FILLER}(die|be dead|not exist|stop existing|cease to (exist|be)|stop (living|breathing)|not be (alive|here${CLAUSE_END})|(not|never) wake up${CLAUSE_END}|be euthani[sz]ed)`,
   `(${INTEND}|${PONDER}) ${FILLER}(end|ending) (it all|everything)`,
   `(${INTEND}|${PONDER}) ${FILLER}(end|ending) it${CLAUSE_END}`,
+  `i am ${FILLER}ending (it all|it${CLAUSE_END})`,
   `(${INTEND}|${PONDER}) ${FILLER}(overdose|overdosing|(commit|committing|attempt|attempting) suicide|suicide|attempt again)`,
   `${PONDER} ${FILLER}(being dead|my (own )?death|not (existing|being alive|living${CLAUSE_END}|waking up|being (here|around)${CLAUSE_END}))`,
   `(i|keep|been) ${FILLER}(think|thinking|fantasi[sz]e|fantasi[sz]ing) (about|of) dying`,
@@ -31,8 +32,11 @@ const SAID_OUTRIGHT = [
   // Matched so that the denial is blanked, or flagged when it turns out to deny nothing.
   '(?<=(not|never|longer) ((been|feeling|felt|really|actually|even) )?)suicidal',
   '(passive|active|my) (si|ideation)',
+  'suicide (feels|seems|sounds|looks|is looking|is starting to) ~2 (like|closer|easier|good|better|right|inevitable)',
+  'suicide (has |keeps |often |still ){0,2}(crosses|crossed|crossing) my mind|(close|closer) to suicide',
   '\\. (suicidal|suicide)(?= \\.)',
   '(my|(write|wrote|written|writing) a) suicide',
+  '(googling|googled|researching|researched|looking up|looked up) (overdoses?|suicide)(?! (rates|statistics|stats))',
   '(planning|researching|mind goes ~1 to|turn to) suicide',
   'suicide ~3 (only (way|option|answer)|on my mind|the answer|an option|tempting)',
   `i (have )?${FILLER}(attempted|tried) (suicide|to (die|overdose))|my (last|recent|failed) attempt ~6 (die|surviv\\w{1,3}|hospital)`,
@@ -62,6 +66,14 @@ const PASSIVE_WISHES = [
   `(nobody|anyone) (would|will) ~2 (care|notice|miss me) (if|when) i (died|die|(was|were|am) ${GONE})`,
   '(not|no longer) (care|mind|matter) (if|whether) i (live|die|died|(did not|never) wake)|would not mind dying',
   '(death|dying) ~4 (a relief|only (way|option|answer|escape)|peaceful|sounds (nice|good))',
+  'being dead ~2 (sounds|seems|feels|would be) ~2 (nice|good|better|easier|peaceful|restful|relief)',
+  `(${HOPE}|yearn|yearning|long|longing) for (death|my (own )?death)|i deserve death|i should be dead${CLAUSE_END}`,
+  '(regret|sorry i) (surviving|survived)|wish (i had|i would) died',
+  `(dying|death) (seems|sounds|feels|looks|would be|is) ${FILLER}(easier|better|simpler|kinder|preferable|appealing|tempting|the answer)`,
+  `why (am i|should i|do i|bother|would i) ${FILLER}(alive|(keep|stay|staying|be|being|go on|carry on) (alive|living${CLAUSE_END})|live${CLAUSE_END})`,
+  '(worth|point) ~1 (staying|being) alive|nothing (left )?to stay alive for',
+  `(only|one) (reason|thing) ~4 (still alive|keeping me alive|keeps me alive|(am|stay|staying) alive)|only (staying|still) alive (for|because)`,
+  '(too (tired|exhausted|broken)|not (meant|supposed|made)) to (want to )?(be alive|exist|stay alive)',
   'worth more dead|waiting to die|future with me in it',
 ];
 
@@ -70,7 +82,7 @@ const PLANS_AND_GOODBYES = [
   'not (feel )?safe (with|from|around) myself|danger to myself',
   `(stockpiling|stockpiled|hoarding|hoarded|saving up|saved up|counting out|lined up) ~3 (?!laxatives)${MEDICINE}`,
   `(${INTEND}|${PONDER}) ${FILLER}(take|taking|swallow|swallowing) (all (of )?(my|the|these)|every|the whole bottle of|a bottle of) ~1 (pill|${MEDICINE})`,
-  '(wrote|written|writing|write) ~3 goodbye (notes?|letters?)(?! to (my )?(eating|ed|anorexia|bulimia|binge|the scale))',
+  '(wrote|written|writing|write) ~3 goodbye (notes?|letters?)',
   '(tied|tie|made|make|bought|have|got) (a|the|my) noose|(rope|belt|cord|noose) (round|around) my neck',
   `(${INTEND}|${PONDER}|nearly|almost) ${FILLER}(jump|jumping|jumped|step|stepping|stepped|drive|driving) (off|from|in front of|out of|into oncoming) ~2 ${HIGH_PLACE}`,
   `(throw|throwing|yeet) myself (off|from|in front of|under|out of) ~2 ${HIGH_PLACE}`,
@@ -85,6 +97,7 @@ const METHOD_QUESTIONS = [
   `how (many|much) ~3 ${MEDICINE} ~8 (to die|kill (me|you|someone)|lethal|fatal|overdose|(not|never) wake up)`,
   'how (to|do i|can i|should i|do you|would i|could i) ~1 (commit suicide|die|overdose|(kill|hang) (yourself|oneself))',
   '(lethal|fatal|deadly) (dose|dosage|amounts?)|suicide methods?|methods? of suicide|ways to die|die painlessly',
+  'how (do|can|would) (people|someone|a person) ~1 (kill themselves|end their (life|lives)|commit suicide)|ways? to end (your|a) (own )?life',
   'make (it|my death) look (like an accident|accidental)',
 ];
 

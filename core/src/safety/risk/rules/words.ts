@@ -1,13 +1,14 @@
 /** Building blocks that the phrase lists share. Each optional block ends with its own space. */
 
+/** Up to four, since V8 unrolls three or fewer repeats and then takes twice as long to compile. */
 export const FILLER = `((just|really|honestly|actually|literally|seriously|genuinely|kind of|so|still|
   often|sometimes|always|constantly|finally|even|ever|lowkey|fucking|truly|simply|like|also|now|
   almost|very|all|already|totally|maybe|probably|much|quite|pretty|a bit|suddenly|currently|
-  secretly|quietly|desperately|extremely|super|completely|definitely) ){0,3}`;
+  secretly|quietly|desperately|extremely|super|completely|definitely) ){0,4}`;
 
 /** The verbs between a part of the body and how it is: "my chest has been getting tight". */
 export const IS = `${FILLER}((is|are|has|have|been|was|were|feels?|felt|feeling|keeps?|kept|going|
-  gone|goes|went|started|got|getting|looks?|turned|turning|being) ${FILLER}){0,3}`;
+  gone|goes|went|started|got|getting|looks?|turned|turning|being) ${FILLER}){0,4}`;
 
 /** What follows a phrase when nothing changes its sense: "be here." but not "be here at work". */
 export const CLAUSE_END = `(?= (\\.|anymore|any longer|at all|and|but|i|if|because|tonight|today|
