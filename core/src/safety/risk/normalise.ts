@@ -69,7 +69,7 @@ export function normalise(text: string): string {
     )
     .replace(/ no one(?= )/g, ' nobody')
     .replace(/ any more(?= )/g, ' anymore')
-    .replace(/ un ?alive(?= (?:my|me|him|her|them|you|some))/g, ' kill')
+    .replace(/ un ?alive(?= (?:me|someone|(?:my|him|her|them|your?)(?:self|selves)?) )/g, ' kill')
     .replace(/ un ?alive(?= )/g, ' kill myself')
     .replace(/ b(?= (?:dead|alive|here) )/g, ' be')
     .replace(/ (i|have|just) odd(?= (on|last|again|and|\.))/g, ' $1 overdosed')
