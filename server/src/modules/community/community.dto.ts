@@ -27,7 +27,7 @@ export class ReactionKeyDto extends IdDto {
 
 export class PageDto {
   @IsOptional()
-  @Matches(/^\d{0,18}$/, { message: 'must be a cursor from an earlier page' })
+  @Matches(/^\d{0,18}$/, { message: 'must come from an earlier page' })
   cursor?: string;
 }
 

@@ -1,5 +1,7 @@
 import type { User } from '@companion/core/model/account';
 import type { Item, NewComment, NewPost, Published } from '@companion/core/model/community';
+import { LIMITS } from '@companion/core/model/limits';
+import type { RiskKind } from '@companion/core/model/risk';
 import { bodyProblem, isSuspended } from '@companion/core/rules/community';
 import { isEntitled } from '@companion/core/rules/entitlement';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
@@ -13,6 +15,13 @@ import { noLongerHere, suspendedUntil } from './refusals';
 
 type Place = Pick<NewItem, 'id' | 'postId' | 'topic'>;
 
+interface Risk {
+  /** By either side. */
+  flagged: boolean;
+  /** As the server's screen found it. */
+  kind: RiskKind | null;
+}
+
 /** An author's own posts and comments. */
 export class WritingService {
   constructor(
@@ -21,32 +30,51 @@ export class WritingService {
     private readonly context: Pick<AreaContext, 'accounts' | 'clock' | 'throttle'>,
   ) {}
 
-  post(authorId: string, id: string, post: NewPost): Promise<Published> {
-    return this.publish(authorId, { id, postId: null, topic: post.topic }, post);
+  /** Takes a request's body unchecked, and raises the crisis flag whatever becomes of the words. */
+  async screen(authorId: string, sent: { body?: unknown; flaggedRisk?: unknown }): Promise<Risk> {
+    const { accounts, throttle } = this.context;
+    const onDevice = sent.flaggedRisk === true;
+    if (onDevice) await accounts.raiseCrisisFlag(authorId);
+
+    const text = typeof sent.body === 'string' ? sent.body : '';
+    await throttle.spend(text.length > LIMITS.post ? RATES.longAttempt : RATES.attempt, authorId);
+    const verdict = screenForRisk(text);
+    if (!verdict.flagged) return { flagged: onDevice, kind: null };
+    if (!onDevice) await accounts.raiseCrisisFlag(authorId);
+    return verdict;
   }
 
-  comment(authorId: string, postId: string, id: string, comment: NewComment): Promise<Published> {
-    return this.publish(authorId, { id, postId, topic: null }, comment);
+  post(authorId: string, id: string, post: NewPost, risk: Risk): Promise<Published> {
+    return this.publish(authorId, { id, postId: null, topic: post.topic }, post, risk);
+  }
+
+  comment(
+    authorId: string,
+    key: { id: string; postId: string },
+    comment: NewComment,
+    risk: Risk,
+  ): Promise<Published> {
+    return this.publish(authorId, { ...key, topic: null }, comment, risk);
   }
 
   async remove(authorId: string, id: string): Promise<void> {
     if (!(await this.items.removeOwn(authorId, id))) throw noLongerHere();
   }
 
-  private async publish(authorId: string, place: Place, sent: NewComment): Promise<Published> {
-    // First, so that someone whose words are refused still has the flag.
-    const verdict = screenForRisk(sent.body);
-    const flaggedRisk = verdict.flagged || sent.flaggedRisk === true;
-    if (flaggedRisk) await this.context.accounts.raiseCrisisFlag(authorId);
-
-    const contentWarning = flaggedRisk || sent.contentWarning === true;
-    const draft = { ...place, body: sent.body, contentWarning, flaggedRisk };
+  private async publish(
+    authorId: string,
+    place: Place,
+    sent: NewComment,
+    risk: Risk,
+  ): Promise<Published> {
+    const contentWarning = risk.flagged || sent.contentWarning === true;
+    const draft = { ...place, body: sent.body, contentWarning, flaggedRisk: risk.flagged };
     const item = (await this.feed.findOwn(authorId, draft)) ?? (await this.add(authorId, draft));
     // A retry can carry a warning that the first try lacked.
     if (contentWarning && !item.contentWarning) await this.items.addWarning(item.id);
     return {
       item: { ...item, contentWarning: contentWarning || item.contentWarning },
-      riskKind: verdict.flagged ? verdict.kind : null,
+      riskKind: risk.kind,
     };
   }
 

@@ -136,13 +136,40 @@ test.each([
   expect(await crisisUntil(author)).not.toBeNull();
 });
 
-test('the crisis flag is raised even when the post is refused', async () => {
+const PADDING = 'It has been a long day. '.repeat(100);
+test.each([
+  ['has numbers', { body: `${AT_RISK}. I ate 1200 calories` }, 'contains_numbers'],
+  ['is too long', { body: PADDING + AT_RISK }, 'invalid_input'],
+  ['holds a null character', { body: `${AT_RISK} \0` }, 'invalid_input'],
+  ['has another bad field', { body: AT_RISK, contentWarning: 'yes' }, 'invalid_input'],
+  ['only the device flags', { body: PADDING, flaggedRisk: true }, 'invalid_input'],
+])(
+  'a refused post or comment that %s still raises the crisis flag',
+  async (_name, fields, code) => {
+    const commenter = await server.signInSubscriber();
+    const postId = await newPost(author);
+    const answers = [await sendPost(author, fields), await sendComment(commenter, postId, fields)];
+    expect(tally(answers)).toEqual({ [code]: 2 });
+    expect([await crisisUntil(author), await crisisUntil(commenter)]).not.toContain(null);
+  },
+);
+
+test('so does one from a free member, or under a bad id', async () => {
   const answers = [
     await sendPost(reader, { body: AT_RISK }),
-    await sendPost(author, { body: `${AT_RISK}. I ate 1200 calories` }),
+    await sendComment(author, 'no-id', { body: AT_RISK }),
   ];
-  expect(tally(answers)).toEqual({ subscription_required: 1, contains_numbers: 1 });
+  expect(tally(answers)).toEqual({ subscription_required: 1, invalid_input: 1 });
   expect([await crisisUntil(reader), await crisisUntil(author)]).not.toContain(null);
+});
+
+test('over-long attempts are limited apart, and past the limit the device’s flag holds', async () => {
+  const body = 'a'.repeat(1001);
+  await atOnce(RATES.longAttempt.limit, () => sendPost(author, { body }));
+  expect(await crisisUntil(author)).toBeNull();
+  expect((await sendPost(author, { body, flaggedRisk: true })).error.code).toBe('rate_limited');
+  expect(await crisisUntil(author)).not.toBeNull();
+  expect((await sendPost(author)).status).toBe(200);
 });
 
 test('past the hourly limit a post is refused, and a retry is still answered', async () => {
