@@ -54,7 +54,11 @@ export class StoreBillingService {
     const gateway = this.gateways[store];
     if (!gateway) throw storeUnavailable();
     await throttle.spend(VERIFICATIONS, userId);
-    const standing = await gateway.verify(proof).catch((error) => this.refuse(store, error));
+    const standing = await gateway.verify(proof).catch((error: unknown) => {
+      // A wrong package, product id or root certificate shows only as this, for every member.
+      if (error instanceof NotOurPurchase) this.warn(store, error, 'A purchase was rejected');
+      return this.refuse(store, error);
+    });
     const ownerId = await this.settle(standing, userId);
     if (ownerId !== undefined && ownerId !== userId) {
       throw new ApiError(

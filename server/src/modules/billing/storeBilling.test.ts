@@ -64,6 +64,7 @@ describe.each(Object.entries(STORES))('%s', (store, events) => {
     const madeUp = ['made-up', '..', 'a/../../b?c', 'e30.e30.', 'é ', '\ud800', 'x'.repeat(9000)];
     const answers = await Promise.all(madeUp.map((proof) => verify(member, store, proof)));
     expect(tally([answer, ...answers])).toEqual({ purchase_rejected: 8 });
+    expect(server.logs.at(-1)).toContain('A purchase was rejected');
     expect(await isSubscribed(member)).toBe(false);
   });
 
@@ -264,6 +265,19 @@ describe('the App Store', () => {
     ];
     expect(tally(answers)).toEqual({ ok: 2 });
     expect(await server.context.database.query('SELECT FROM store_purchases')).toEqual([]);
+  });
+
+  test('subscriptions that Apple has forgotten do not hold up a renewal', async () => {
+    const forgotten = await atOnce(10, () => subscriber('apple', { environment: 'Sandbox' }));
+    for (const { bought } of forgotten) bought.environment = 'Cleared';
+    const { member, proof } = forgotten[0];
+    expect((await verify(member, 'apple', proof)).error.code).toBe('provider_unavailable');
+    server.clock.advance(MINUTE_MS);
+    const paying = await subscriber('apple');
+    server.clock.advance(MONTH_MS + HOUR_MS);
+    STORES.apple.renew(paying.bought);
+    await sweepAfter(0);
+    expect(await isSubscribed(paying.member)).toBe(true);
   });
 
   test('paying again from another account moves the subscription there', async () => {

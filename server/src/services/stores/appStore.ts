@@ -88,8 +88,16 @@ export async function createAppStore(
     };
   }
 
+  const { ORIGINAL_TRANSACTION_ID_NOT_FOUND, TRANSACTION_ID_NOT_FOUND } = apple.APIError;
+  const unknownIds: unknown[] = [ORIGINAL_TRANSACTION_ID_NOT_FOUND, TRANSACTION_ID_NOT_FOUND];
+
   return {
-    read,
+    // Not so in `verify`: Apple has just signed for that purchase, so the phone should try again.
+    read: (purchase) =>
+      read(purchase).catch((error: unknown) => {
+        const unknown = error instanceof apple.APIException && unknownIds.includes(error.apiError);
+        throw unknown ? new NotOurPurchase() : error;
+      }),
     // A transaction saved before its refund still verifies, so it only says what to look up.
     async verify(proof) {
       const purchase = await keyIn(proof);
