@@ -1,9 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { parseCommand, runCommand } from './modules/operator/command';
+import { FOR_GOOD } from '@companion/core/rules/community';
+
+import { inFeed, newPost, sendPost } from './modules/community/testing/community';
+import { parseCommand } from './modules/operator/command';
+import { Mailbox } from './modules/operator/mailbox';
+import { OperatorService } from './modules/operator/operator.service';
 import { createStorage, ROOT } from './testing/storage';
 import { serverForSuite, startTestServer } from './testing/testServer';
 
@@ -20,7 +26,7 @@ async function operator(env, ...words) {
 }
 
 const server = serverForSuite();
-const run = (...words) => runCommand(parseCommand(words), server.context.database);
+const run = (...words) => new OperatorService(server.context).run(parseCommand(words));
 const queueStatus = async (member) => (await member.get('/moderation/queue')).status;
 
 test('makes a moderator while the server runs, however the address is typed', async () => {
@@ -46,6 +52,60 @@ test('makes a moderator while the server is stopped', async () => {
   await after.stop();
   await storage.remove();
   expect([code, status]).toEqual([0, 200]);
+});
+
+test.each(['runs', 'is stopped'])('deletes an account while the server %s', async (state) => {
+  const storage = await createStorage();
+  let own = await startTestServer({ storage });
+  const [member, other] = [await own.signInSubscriber(), await own.signIn()];
+  const postId = await newPost(member);
+  if (state === 'is stopped') await own.stop();
+  const { code } = await operator(storage.env, 'account', 'delete', member.email);
+  if (state === 'is stopped') own = await startTestServer({ storage });
+  const { status } = await member.at(own).get('/account');
+  const post = await inFeed(other.at(own), postId);
+  await own.stop();
+  await storage.remove();
+  expect([code, status]).toEqual([0, 401]);
+  expect(post).toMatchObject({ alias: 'deleted member', body: '' });
+});
+
+test('lists a suspension without an address, and lifts it', async () => {
+  const member = await server.signInSubscriber();
+  const { id, alias } = member.user;
+  await server.context.accounts.suspend(id, FOR_GOOD);
+  expect((await run('suspension', 'list')).lines).toEqual([
+    JSON.stringify({ id, until: FOR_GOOD, alias }),
+  ]);
+  expect((await run('suspension', 'lift', id.toUpperCase())).ok).toBe(true);
+  expect((await sendPost(member)).status).toBe(200);
+  expect((await run('suspension', 'lift', member.email)).ok).toBe(false);
+});
+
+describe('the mailbox', () => {
+  const dataDir = () => path.join(server.storage.env.DATA_DIR, 'another');
+  const folder = () => path.join(dataDir(), 'operator');
+  const openMailbox = async () => {
+    const mailbox = new Mailbox(dataDir());
+    await mailbox.open();
+    return mailbox;
+  };
+
+  test('drops what was left in it before the server started', async () => {
+    await openMailbox();
+    await writeFile(path.join(folder(), 'abandoned.request'), '{}');
+    await openMailbox();
+    expect(await readdir(folder())).toEqual([]);
+  });
+
+  test('answers a command that fails', async () => {
+    const mailbox = await openMailbox();
+    const asked = mailbox.ask({ name: 'moderator list' });
+    const fail = () => Promise.reject(new Error('Broken'));
+    let logged;
+    while (!logged) await mailbox.answerAll(fail).catch((error) => (logged = error));
+    expect((await asked).ok).toBe(false);
+  });
 });
 
 test('makes no database where there is none', async () => {
@@ -82,6 +142,9 @@ test.each([
   'moderator add nobody',
   'moderator add a@example.org b@example.org',
   'moderator promote a@example.org',
+  'account delete',
+  'account delete everyone',
+  'suspension list a@example.org',
   'coach-reports 0',
   'coach-reports many',
 ])('"%s" is no command', (line) => {

@@ -5,17 +5,31 @@ import dotenv from 'dotenv';
 
 import { readConfig, type Config } from './config/config';
 import { createLogger } from './config/logger';
+import { keptSigningSecret } from './config/signingSecret';
 import { openDatabase } from './database/openDatabase';
 import { AREA_MODULES } from './modules';
-import {
-  parseCommand,
-  runCommand,
-  USAGE,
-  type Command,
-  type Outcome,
-} from './modules/operator/command';
+import type { Area } from './modules/area';
+import { createAreaContext } from './modules/context';
+import { parseCommand, USAGE, type Command, type Outcome } from './modules/operator/command';
 import { Mailbox } from './modules/operator/mailbox';
+import { OperatorService } from './modules/operator/operator.service';
+import { terminalMailer } from './services/mail/mailer';
+import { Signer } from './utils/signer';
 import { StartupError } from './utils/startupError';
+
+/** Makes every area, as the server does, since each has its part in a deletion. None is started. */
+async function runHere(command: Command, config: Config): Promise<Outcome> {
+  const logger = createLogger('warn');
+  const signer = new Signer(config.signingSecret ?? (await keptSigningSecret(config.dataDir)));
+  const database = await openDatabase(config, AREA_MODULES, logger);
+  const areas: Area[] = [];
+  const context = createAreaContext(
+    { config, logger, clock: Date.now, database, mailer: terminalMailer, signer },
+    areas,
+  );
+  areas.push(...AREA_MODULES.map((module) => module.create(context)));
+  return new OperatorService(context).run(command).finally(database.close);
+}
 
 async function carryOut(command: Command, config: Config): Promise<Outcome> {
   const embedded = !config.databaseUrl;
@@ -25,8 +39,7 @@ async function carryOut(command: Command, config: Config): Promise<Outcome> {
     );
   }
   try {
-    const database = await openDatabase(config, AREA_MODULES, createLogger('silent'));
-    return await runCommand(command, database).finally(database.close);
+    return await runHere(command, config);
   } catch (error) {
     // An embedded database is refused only when another process holds it, so that one is asked.
     const answer =

@@ -57,7 +57,7 @@ export class AccountService {
 
   /** For an operator's command, never for a route. False if there is no such account. */
   setRole(authSubject: string, role: Role): Promise<boolean> {
-    return this.users.setRole({ authSubject }, role);
+    return this.users.setRole(authSubject, role);
   }
 }
 

@@ -26,8 +26,10 @@ export class UserRepository {
     await this.database.repository(UserEntity).update({ id }, change);
   }
 
-  async setRole(account: { id: string } | { authSubject: string }, role: Role): Promise<boolean> {
-    const { affected } = await this.database.repository(UserEntity).update(account, { role });
+  async setRole(authSubject: string, role: Role): Promise<boolean> {
+    const { affected } = await this.database
+      .repository(UserEntity)
+      .update({ authSubject }, { role });
     return affected === 1;
   }
 

@@ -1,25 +1,31 @@
 import { isUUID } from 'class-validator';
 
-import type { Role } from '@companion/core/model/account';
 import { isEmail, normalizeEmail } from '@companion/core/rules/signIn';
 
-import type { Database } from '../../database/database';
-import { UserRepository } from '../account/user.repository';
-import { OperatorRepository } from './operator.repository';
+import { emailSubject } from '../auth/emailCode.service';
 
 const USUAL_REPORT_COUNT = 50;
+const LISTS = ['moderator list', 'suspension list'] as const;
+const CHANGES = ['moderator add', 'moderator remove', 'suspension lift', 'account delete'] as const;
 
 export const USAGE = `Usage: npm run -s operator -- COMMAND
 
   moderator add EMAIL|ACCOUNT_ID      Make a member a moderator
   moderator remove EMAIL|ACCOUNT_ID   Make them an ordinary member again
   moderator list                      List the moderators
+  suspension list                     List the suspensions in force
+  suspension lift EMAIL|ACCOUNT_ID    Let a suspended member post again
+  account delete EMAIL|ACCOUNT_ID     Delete an account and its data, at once and for good
   coach-reports [COUNT]               Print the newest reported coach replies (${USUAL_REPORT_COUNT}), as JSON lines`;
 
+export interface Change {
+  name: (typeof CHANGES)[number];
+  /** An account's id or its `authSubject`. */
+  who: string;
+}
+
 export type Command =
-  | { name: 'set-role'; role: Role; account: { id: string } | { authSubject: string } }
-  | { name: 'list-moderators' }
-  | { name: 'list-coach-reports'; count: number };
+  Change | { name: (typeof LISTS)[number] } | { name: 'coach-reports'; count: number };
 
 export interface Outcome {
   ok: boolean;
@@ -27,42 +33,16 @@ export interface Outcome {
 }
 
 /** Null if the words are no command. */
-export function parseCommand([subject, ...rest]: string[]): Command | null {
-  if (subject === 'coach-reports' && rest.length <= 1) {
-    const [count = String(USUAL_REPORT_COUNT)] = rest;
-    return /^[1-9]\d{0,5}$/.test(count)
-      ? { name: 'list-coach-reports', count: Number(count) }
-      : null;
+export function parseCommand(words: string[]): Command | null {
+  if (words[0] === 'coach-reports' && words.length <= 2) {
+    const [, count = String(USUAL_REPORT_COUNT)] = words;
+    return /^[1-9]\d{0,5}$/.test(count) ? { name: 'coach-reports', count: Number(count) } : null;
   }
-  if (subject !== 'moderator') return null;
-  const [verb, typed = ''] = rest;
-  if (verb === 'list' && rest.length === 1) return { name: 'list-moderators' };
-  if ((verb !== 'add' && verb !== 'remove') || rest.length !== 2) return null;
-  const role = verb === 'add' ? 'moderator' : 'member';
-  const who = normalizeEmail(typed);
-  if (isUUID(who)) return { name: 'set-role', role, account: { id: who } };
-  return isEmail(who) ? { name: 'set-role', role, account: { authSubject: `email:${who}` } } : null;
-}
-
-export async function runCommand(command: Command, database: Database): Promise<Outcome> {
-  const operator = new OperatorRepository(database);
-  if (command.name === 'list-moderators') {
-    const moderators = await operator.findModerators();
-    return { ok: true, lines: moderators.map(({ id, authSubject }) => `${id} ${authSubject}`) };
-  }
-  if (command.name === 'list-coach-reports') {
-    // As JSON, so that nothing in a reply can act on the terminal.
-    const reports = await operator.findCoachReports(command.count);
-    return { ok: true, lines: reports.map((report) => JSON.stringify(report)) };
-  }
-  if (await new UserRepository(database).setRole(command.account, command.role)) {
-    return { ok: true, lines: [`That account is now a ${command.role}.`] };
-  }
-  return {
-    ok: false,
-    lines: [
-      'There is no such account. The member has to sign in once first.',
-      'If they use Apple or Google, give their account id: it is user.id in their data export.',
-    ],
-  };
+  const list = LISTS.find((name) => name === words.join(' '));
+  if (list) return { name: list };
+  const name = CHANGES.find((change) => change === words.slice(0, -1).join(' '));
+  const who = normalizeEmail(words.at(-1) ?? '');
+  if (!name) return null;
+  if (isUUID(who)) return { name, who };
+  return isEmail(who) ? { name, who: emailSubject(who) } : null;
 }

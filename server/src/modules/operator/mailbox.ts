@@ -10,6 +10,7 @@ export const POLL_MS = 500;
 const PATIENCE_MS = 20_000;
 const REQUEST = '.request';
 const REPLY = '.reply';
+const FAILED: Outcome = { ok: false, lines: ['The server could not do that. Its log says why.'] };
 
 /**
  * How a command reaches the server that holds an embedded database, which no second process may
@@ -23,13 +24,15 @@ export class Mailbox {
     this.folder = path.join(dataDir, 'operator');
   }
 
+  /** Starts empty: a command that was given up on must not run days later, nor its answer linger. */
   async open(): Promise<void> {
-    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    await rm(this.folder, { recursive: true, force: true });
+    await this.makeFolder();
   }
 
   /** Null if nobody answered in time. */
   async ask(command: Command): Promise<Outcome | null> {
-    await this.open();
+    await this.makeFolder();
     const name = path.join(this.folder, randomUUID());
     await put(name + REQUEST, command);
     for (let waited = 0; waited < PATIENCE_MS; waited += POLL_MS / 5) {
@@ -44,8 +47,17 @@ export class Mailbox {
     for (const file of await readdir(this.folder)) {
       if (!file.endsWith(REQUEST)) continue;
       const name = path.join(this.folder, path.basename(file, REQUEST));
-      await put(name + REPLY, await run(await take<Command>(name + REQUEST)));
+      let outcome = FAILED;
+      try {
+        outcome = await run(await take<Command>(name + REQUEST));
+      } finally {
+        await put(name + REPLY, outcome);
+      }
     }
+  }
+
+  private async makeFolder(): Promise<void> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
   }
 }
 

@@ -1,15 +1,16 @@
 import { repeat } from '../../utils/repeat';
 import type { AreaModule } from '../area';
-import { runCommand } from './command';
 import { Mailbox, POLL_MS } from './mailbox';
+import { OperatorService } from './operator.service';
 
 /** Runs the operator's commands while this server holds the embedded database. It has no route. */
 export const operatorModule: AreaModule = {
-  create({ config, database, logger }) {
+  create(context) {
+    const { config, logger } = context;
     if (config.databaseUrl) return {};
     const mailbox = new Mailbox(config.dataDir);
-    const answer = (): Promise<void> =>
-      mailbox.answerAll((command) => runCommand(command, database));
+    const operator = new OperatorService(context);
+    const answer = (): Promise<void> => mailbox.answerAll((command) => operator.run(command));
     let stopAnswering: (() => Promise<void>) | undefined;
     return {
       async start() {
