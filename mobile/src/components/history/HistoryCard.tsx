@@ -1,6 +1,5 @@
 import { outcomeLabel, TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
 import { TOOL_IDS } from '@companion/core/model/records';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { madeAt, type HistoryEntry } from '@/hooks/history/useHistory';
 import { useIsStranded } from '@/hooks/history/useIsStranded';
+import { openScreen } from '@/lib/navigation';
 import { describeRatings, excerptOf } from '@/utils/describeRecord';
 import { recordTime } from '@/utils/formatTime';
 
@@ -50,7 +50,7 @@ export const HistoryCard = memo(function HistoryCard({
       label={[title, body, note, footer].filter(Boolean).join('. ')}
       className="flex-row p-4"
       onPress={() =>
-        router.navigate({
+        openScreen({
           pathname: isReflection ? '/reflection' : '/past-session',
           params: { id: entry.id },
         })

@@ -113,11 +113,13 @@ export function createConversation(
   }
 
   const refresh = coalesce(async () => {
-    await opened;
     const mine = edition;
-    const { turns: before, remaining: remainingBefore } = thread;
     try {
-      const page = await api.call<CoachPage>('GET', MESSAGES);
+      // The request leaves while the phone's own copy is still being read.
+      const [page, { turns: before, remaining: remainingBefore }] = await Promise.all([
+        api.call<CoachPage>('GET', MESSAGES),
+        opened.then(() => thread),
+      ]);
       if (mine !== edition) return;
       const listed = new Set(page.exchanges.map(({ id }) => id));
       // Unless the page joins on to what is held, another phone may have cleared that or added to it.
@@ -138,6 +140,7 @@ export function createConversation(
       });
       void keepCopy();
     } catch {
+      await opened;
       if (mine === edition && thread.history !== 'loaded') update({ history: 'failed' });
     }
   });
