@@ -24,6 +24,7 @@ test.each([
   ['comment', 'a'.repeat(501), 'invalid_input'],
   ['comment', '💚', undefined],
   ['post', '\u200b \u3164', 'invalid_input'],
+  ['post', '\u202e\u0007\ufe0f\u115f', 'invalid_input'],
   ['comment', '1200 calories', 'contains_numbers'],
 ])('%#: a %s is judged by its length and words', (type, body, code) => {
   expect(bodyProblem(type, body)?.code).toBe(code);

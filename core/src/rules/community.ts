@@ -8,7 +8,7 @@ export const SUSPENSION_DAYS = 7;
 /** The end of a permanent suspension. As a date, it outlasts any other without a special case. */
 export const FOR_GOOD: Instant = '9999-12-31T00:00:00.000Z';
 
-const NOTHING_TO_READ = /^[\s\u00ad\u200b-\u200f\u2060-\u2064\u2800\u3164]*$/;
+const NOTHING_TO_READ = /^[\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]*$/u;
 
 /** Runs of empty lines are closed up, so that one post cannot fill the feed with nothing. */
 export function tidyBody(typed: string): string {

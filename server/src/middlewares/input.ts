@@ -36,7 +36,10 @@ function refusalFor(fault: ValidationError, field: string): ApiError {
   const [problem] = Object.values(fault.constraints ?? {});
   const inner = fault.children?.[0];
   if (!problem && inner) return refusalFor(inner, `${field}.${inner.property}`);
-  return invalidInput(field, problem?.replace(`${fault.property} `, '') ?? 'is not valid');
+  return invalidInput(
+    field,
+    problem?.replace(new RegExp(`^${fault.property} `), '') ?? 'is not valid',
+  );
 }
 
 function validating(part: 'body' | 'query' | 'params') {
