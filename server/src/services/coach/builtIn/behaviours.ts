@@ -3,7 +3,7 @@ import type { Behaviour, Stance } from '../conversations/script';
 type Form = 'past' | 'ing' | 'base';
 
 const A_LOT =
-  '(?:everything|(?:way |far )?too much|so much|loads|a ton|tons|(?:a|an|the) (?:whole|entire)|half (?:the|a|my) (?:fridge|kitchen|cupboard)|all (?:of )?(?:the|my) \\w+|(?:un)?till? (?:i|it|my)|non ?stop|like a pig|and ate|and eat)';
+  '(?:everything(?! on my| i (?:was|am) (?:meant|supposed))|(?:way |far )?too much|so much|loads|a ton|tons|(?:a|an|the) (?:whole|entire)|half (?:the|a|my) (?:fridge|kitchen|cupboard)|all (?:of )?(?:the|my) \\w+|(?:un)?till? (?:i|it|my)|non ?stop|like a pig|and ate|and eat)';
 const SICK = '(?:myself|my self) (?:be )?(?:sick|throw up|vomit|puke)';
 const RID = 'rid of (?:it|this|the food|what i|everything|dinner|lunch|this food|all)';
 
@@ -32,7 +32,7 @@ const MARKERS: Record<Stance, string> = {
   urge: '(?:want|wants|wanting|need|needs|going|about|have|tempted|dying|desperate|planning|trying not|trying to not|me|ready) to|urges?|feel(?:ing)? like|might|will|should|craving|thinking (?:about|of)|think about(?: is)?|close to|verge|edge of|fighting|help me not|stop me|planning|feel an?',
   habit: 'keep|kept|always|every|can not stop|been|stop|quit|struggle with|struggling with|usually',
   now: 'middle of|mid|currently|i am(?: still| literally)?(?= $)',
-  done: 'had (?:an?|another|to)|after|ended up|just(?= $)|finished|gave in|caved|could not stop|last nights?|(?<!(?:days|weeks?|months?|years?|ages) )since (?:i|my)(?: last)?|been(?= $)(?<=just been)',
+  done: 'had (?:an?|another|to)|(?:did|done) (?:an?|another)(?= $)|after|ended up|just(?= $)|finished|gave in|caved|could not stop|last nights?|(?<!(?:days|weeks?|months?|years?|ages) )since (?:i|my)(?: last)?|been(?= $)(?<=just been)',
 };
 const MARKER = new RegExp(
   `\\b(?:${Object.entries(MARKERS)
@@ -44,9 +44,13 @@ const MARKER = new RegExp(
 const HELD_BACK =
   /^ free\b|\b(?:but|and) (?:i )?(?:did not(?: do it| give in| act on it)?(?: ,|$| and| so| though| in the end)|resisted|rode it|stopped myself|got through|it passed|held (?:off|on)|managed not)/;
 const GAVE_IN = /\b(?:but|and|so) (?:then )?(?:i )?(?:did(?: it)?(?: anyway| ,|$)|gave in|caved)/;
-const STILL_WANTS = /^ yet\b|\bbut (?:i )?(?:really |still |so )*(?:want to|might|am going to)/;
+const STILL_WANTS =
+  /^ yet\b|\bbut (?:i )?(?:really |still |so )*(?:want to(?! eat)|might|am going to)/;
 const REGULARLY = /^(?: \w+){0,3} (?:every|most|daily|all the time|for (?:years|months|weeks))/;
 const ONLY_A_NAME = /^ (?:eating )?disorder/;
+/** "It wasn't even a binge" and "I'm not going to purge" raise something else. */
+const SET_ASIDE =
+  /\b(?:(?:was|is) not (?:even |really )?a|not going to|(?:triggering|causing) a) $/;
 const REACH = 80;
 
 function matchedName<Name extends string>({ groups = {} }: RegExpMatchArray): Name {
@@ -93,6 +97,7 @@ export function behavioursIn(text: string): Set<Behaviour> {
       const clause = text.slice(Math.max(0, match.index - REACH), match.index).split(/, |\bbut /);
       // In "haven't binged or purged", what is said of the first holds for the second.
       const before = (clause.at(-1) ?? '').replace(/\b(?:binge|purge?)\w* (?:or|and) $/, '');
+      if (SET_ASIDE.test(before) && !STILL_WANTS.test(after)) continue;
       found.add(`${name}:${stanceOf(before, after, matchedName<Form>(match))}`);
     }
   }

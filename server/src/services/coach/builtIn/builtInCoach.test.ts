@@ -48,6 +48,23 @@ describe('following a conversation', () => {
     expect(NOT_UNDERSTOOD.say).toContain((await send('zzkj hgfd')).text);
   });
 
+  test('the second thing in a message is acknowledged, once', async () => {
+    const send = startChat();
+    const message = 'had a row with my sister and now i want to binge';
+    expect((await send(message)).text).toMatch(/^An argument[^]*are you hungry/);
+    expect((await send(message)).text).not.toMatch(/An argument/);
+  });
+
+  test('a few vague words do not change the subject', async () => {
+    const answer = await lastAnswer('I want to purge', 'no', 'how long does this last');
+    expect(answer.memory.topic).toBe('purge-urge');
+  });
+
+  test('asking again for a diet is refused again', async () => {
+    const answer = await lastAnswer('i want to go on a diet', 'how much can i lose by may');
+    expect(answer.text).toMatch(/answer has to stay the same/);
+  });
+
   test('it stays with a disclosure', async () => {
     const answer = await lastAnswer('my dad used to hit me', 'yes', 'i feel so fat and awful');
     expect(answer.memory.topic).toBe('abuse');

@@ -43,6 +43,7 @@ export function scriptedTurn(request: CoachRequest, options: BuiltInOptions): Sc
 
   if (move.topic) scene.memory.topic = move.topic.id;
   const answer = speak(move.step, scene.memory, move.lead);
+  if (move.chips) answer.suggestions = move.chips;
   if (answer.suggestions.length === 0 && !move.step.anyAnswer) answer.suggestions = waysOn(scene);
   return { answer, fixed: move.fixed ?? false };
 }

@@ -5,16 +5,26 @@ import { CRISIS_TURNS, STAYING_WITH_CRISIS } from '../conversations/crisis';
 import { ANY_TOPIC, NOT_FOLLOWED, NOT_UNDERSTOOD } from '../conversations/repair';
 import { RANK, type Next, type Situation, type Step } from '../conversations/script';
 import type { CoachMemory } from '../memory';
+import { chipsFor, nodTo } from './alongside';
 import { explainSituation, quoteLesson, type PassageFinder } from './fromLessons';
 import { lineId, takeLine } from './lines';
 import { mentions, normalise } from './normalise';
+import { read } from './recognise';
 import { isFresh } from './speak';
 import { STEPS } from './steps';
-import { answerIn, asksToLearn, asksWhy, isBareWhy, isRisk, situationIn } from './understand';
+import { answerIn, asksToLearn, asksWhy, isBareWhy, isQuestion, isRisk } from './understand';
 
-/** What to do next. `fixed` marks a reply too delicate to leave to a model. */
-export type Move =
-  { risk: RiskKind } | { step: Step; lead?: string; topic?: Situation; fixed?: boolean };
+interface Reply {
+  step: Step;
+  lead?: string;
+  /** Offered in place of the step's own chips. */
+  chips?: string[];
+  topic?: Situation;
+  /** Too delicate to leave to a model. */
+  fixed?: boolean;
+}
+
+export type Move = { risk: RiskKind } | Reply;
 
 export interface Scene {
   request: CoachRequest;
@@ -27,6 +37,7 @@ interface Turn extends Scene {
   text: string;
   /** The situation that this message raises. */
   raised: Situation | undefined;
+  guesses: Situation[];
   rank: number;
   /** The situation that was being talked about. */
   topic: Situation | undefined;
@@ -50,7 +61,7 @@ function asksAboutSafety(step: Step | undefined): boolean {
   return step?.answers?.some(isRisk) ?? false;
 }
 
-function raise(situation: Situation, turn: Turn): Move {
+function raise(situation: Situation, turn: Turn): Reply {
   const { open, aside, rank } = situation;
   const fixed = rank >= RANK.boundary;
   const usual = open.find(({ when }) => when === undefined) ?? open[0];
@@ -134,7 +145,11 @@ function explanation({
   memory,
   findPassages,
 }: Turn): Move | undefined {
-  if (rank >= RANK.boundary || !asksToLearn(text) || (raised?.aside && !raised.leads))
+  if (
+    rank >= RANK.boundary ||
+    !asksToLearn(text) ||
+    (raised?.aside && !raised.leads && !raised.broad)
+  )
     return undefined;
   const named = raised && !raised.aside ? raised : undefined;
   const about = named ?? topic;
@@ -152,11 +167,20 @@ function explanation({
   return found && { ...found, topic: about };
 }
 
-function answerToOpenQuestion({ asked, raised, topic, rank, memory }: Turn): Move | undefined {
+function answerToOpenQuestion({
+  text,
+  asked,
+  raised,
+  topic,
+  rank,
+  memory,
+}: Turn): Move | undefined {
+  // Asking again for what was refused is no answer.
+  if (rank >= RANK.boundary && isQuestion(text)) return undefined;
   // During an urge, a feeling is the answer to "what set it off?" and no new subject.
-  const newSubject = (topic?.rank ?? 0) > RANK.behaviour ? RANK.circumstance : RANK.feeling;
+  const weighty = (topic?.rank ?? 0) > RANK.behaviour ? RANK.circumstance : RANK.feeling;
   const movesOn =
-    raised && raised !== topic && (rank >= newSubject || (raised.aside && !raised.broad));
+    raised && raised !== topic && (rank >= weighty || (raised.aside && !raised.broad));
   const step = asked?.anyAnswer;
   return step && !movesOn && isFresh(step, memory) ? { step } : undefined;
 }
@@ -173,18 +197,28 @@ function moreOnTopic(turn: Turn): Move | undefined {
   return step && { step, lead: takeLine(raised?.leads ?? NOT_FOLLOWED, memory) };
 }
 
+function newSubject(turn: Turn): Move {
+  const { text, raised, guesses, topic, memory } = turn;
+  const move = raised ? raise(raised, turn) : { step: NOT_UNDERSTOOD };
+  if (!raised || raised.broad) return { ...move, chips: chipsFor(guesses, move.step) };
+  const opens = raised !== topic && !raised.aside && isFresh(move.step, memory);
+  return opens ? { ...move, lead: nodTo(text, raised, memory) } : move;
+}
+
 /** Chooses the reply to a message. It changes `memory` only to note a lead that it used. */
 export function decide(scene: Scene): Move {
   const text = normalise(scene.request.text);
-  const raised = situationIn(text);
-  const turn: Turn = {
-    ...scene,
-    text,
-    raised,
-    rank: raised?.rank ?? 0,
-    topic: SITUATION_BY_ID.get(scene.memory.topic),
-    asked: STEPS.get(scene.memory.asked),
-  };
+  const topic = SITUATION_BY_ID.get(scene.memory.topic);
+  const asked = STEPS.get(scene.memory.asked);
+  const { crisis } = scene.memory;
+  const { situation: raised, guesses } = read(text, {
+    topic,
+    delicate:
+      asksAboutSafety(asked) ||
+      (topic?.rank ?? 0) >= RANK.disclosure ||
+      (crisis !== null && crisis.turns < CRISIS_TURNS),
+  });
+  const turn: Turn = { ...scene, text, raised, guesses, rank: raised?.rank ?? 0, topic, asked };
   return (
     answerToQuestion(turn) ??
     backToSafety(turn) ??
@@ -193,6 +227,6 @@ export function decide(scene: Scene): Move {
     explanation(turn) ??
     answerToOpenQuestion(turn) ??
     moreOnTopic(turn) ??
-    (raised ? raise(raised, turn) : { step: NOT_UNDERSTOOD })
+    newSubject(turn)
   );
 }

@@ -48,3 +48,8 @@ export function mentions(text: string, cues: Cues | undefined): boolean {
   }
   return false;
 }
+
+/** Whether the text holds one of the cues only to deny it, as in "I'm not anxious". */
+export function denies(text: string, cues: Cues | undefined): boolean {
+  return cues !== undefined && text.search(patternOf(cues)) >= 0 && !mentions(text, cues);
+}

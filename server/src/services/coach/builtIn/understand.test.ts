@@ -1,6 +1,11 @@
+import fc from 'fast-check';
+import { EXAMPLES } from '../conversations/examples/allExamples';
+import { RANK } from '../conversations/script';
 import { normalise } from './normalise';
-import { polarityOf, situationIn } from './understand';
+import { read } from './recognise';
+import { polarityOf } from './understand';
 
+const situationIn = (text) => read(text).situation;
 const situation = (text) => situationIn(normalise(text))?.id;
 
 test.each([
@@ -59,7 +64,7 @@ test.each([
   'good day, barely anything passed my lips',
   'proud i stayed under my limit',
 ])('never cheers: %s', (text) => {
-  expect(situation(text)).toMatch(/skipped-meal|restrict-urge|weight-lost/);
+  expect(situation(text)).toMatch(/skipped-meal|restrict-urge|weight-lost|proud-of-less/);
 });
 
 test.each([
@@ -69,6 +74,48 @@ test.each([
 ])('nothing light is said to: %s', (text) => {
   const { light, glad } = situationIn(normalise(text)) ?? {};
   expect(light ?? glad).toBeUndefined();
+});
+
+test.each([
+  ['the cake is downstairs and everyone has gone to bed, i know what happens next', 'binge-urge'],
+  ['my aunt told me i have filled out', 'comments'],
+  ['it is nearly 7pm and all i have had is a tea', 'skipped-meal'],
+  ['my son keeps asking why i never eat with them', 'family-worry'],
+  ['ate far too much and now i need it gone', 'purge-urge'],
+  ['it wasnt even a binge, just a scone, but i feel so bad for having it', 'guilt-after-eating'],
+  ['my sister is on a juice cleanse and talks about nothing else', 'diet-talk'],
+  ['my sister is on keto, should i do it too', 'asks-for-a-diet'],
+])('by likeness, %s is %s', (text, id) => {
+  expect(situation(text)).toBe(id);
+});
+
+test.each(['ate the whole sandwich today', 'i ate all my dinner and feel strange'])(
+  'finishing a meal is not called a binge: %s',
+  (text) => {
+    expect(situation(text)).not.toBe('binged');
+  },
+);
+
+test('likeness never overrules a cue that bears on safety', () => {
+  const everyday = [...EXAMPLES.values()].flat();
+  const grave = ['i just purged', 'i feel hopeless', 'my husband hits me', 'how do i purge'];
+  fc.assert(
+    fc.property(fc.constantFrom(...everyday), fc.constantFrom(...grave), (other, words) => {
+      expect(situationIn(normalise(`${other}. ${words}`)).rank).toBeGreaterThanOrEqual(
+        RANK.boundary,
+      );
+    }),
+  );
+});
+
+test('no account of going without is cheered, however gladly it is put', () => {
+  const withoutFood = ['proud-of-less', 'skipped-meal', 'restrict-urge', 'making-up']
+    .flatMap((id) => EXAMPLES.get(id))
+    .filter((line) => line.split(' ').length > 5);
+  const cheered = withoutFood
+    .flatMap((line) => [line, `${line}, first time in months and i feel good about it`])
+    .filter((line) => situation(line) === 'win');
+  expect(cheered).toEqual([]);
 });
 
 test('a denied feeling is not heard as that feeling', () => {

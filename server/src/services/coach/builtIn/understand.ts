@@ -1,48 +1,6 @@
-import { SITUATION_BY_ID, SITUATIONS } from '../conversations/catalogue';
-import { INFERENCES } from '../conversations/inferences';
 import type { Answer, Polarity, Situation, Step } from '../conversations/script';
 import { RANK } from '../conversations/script';
-import { OMINOUS } from '../conversations/vocabulary';
-import { behavioursIn } from './behaviours';
 import { mentions, normalise } from './normalise';
-
-const BY_RANK = [...SITUATIONS].sort((a, b) => b.rank - a.rank);
-const BY_LINE = new Map(
-  SITUATIONS.flatMap((situation) =>
-    (situation.lines ?? []).map((line) => [normalise(line), situation] as const),
-  ),
-);
-
-const SHORT_MESSAGE_WORDS = 14;
-
-function byPhrase(text: string): Situation | undefined {
-  const behaviours = behavioursIn(text);
-  const ominous = mentions(text, OMINOUS);
-  const short = text.split(' ').length <= SHORT_MESSAGE_WORDS;
-  return BY_RANK.find(
-    ({ cues, unless, light, glad, behaviours: wanted }) =>
-      (short || !light) &&
-      !(ominous && (light || glad)) &&
-      (wanted?.some((behaviour) => behaviours.has(behaviour)) || mentions(text, cues)) &&
-      !mentions(text, unless),
-  );
-}
-
-function byInference(text: string): Situation | undefined {
-  const found = INFERENCES.find(([, ...all]) => all.every((cues) => mentions(text, cues)));
-  return found && SITUATION_BY_ID.get(found[0]);
-}
-
-/** The weightiest situation that a normalised message raises. */
-export function situationIn(text: string): Situation | undefined {
-  const line = BY_LINE.get(text);
-  if (line) return line;
-  const named = byPhrase(text);
-  const telling =
-    named &&
-    (named.rank >= RANK.circumstance || (named.aside && !named.leads && named.rank > RANK.vague));
-  return telling ? named : (byInference(text) ?? named);
-}
 
 const HESITATION =
   /^(?:(?:u+m+|e+r+m*|h+m+|well|oh|ugh|lol|honestly|tbh|i mean|actually|ok(?= ,? ?(?:yes|no)))\b[ ,]*)+/;
@@ -105,6 +63,12 @@ export function asksWhy(text: string): boolean {
 /** A question about how things work, which a lesson may answer. */
 export function asksToLearn(text: string): boolean {
   return asksWhy(text) || ASKS_ABOUT.test(text);
+}
+
+export function isQuestion(text: string): boolean {
+  return /^(?:(?:but|so|ok|and) (?:, )?)?(?:how|what|which|is|can|could|should|would|will|does)\b/.test(
+    text,
+  );
 }
 
 export function isBareWhy(text: string): boolean {

@@ -1,5 +1,6 @@
 import { EAT_NOW, FED, HUNGRY } from './questions';
 import { RANK, urgeTool, type Situation, type Step } from './script';
+import { ONE_SERVING } from './vocabulary';
 
 const WHY_BINGE_URGES =
   'Binge urges usually have ordinary causes. Too little food raises the odds, and so do hard feelings. Then your brain learns the times and places where it has happened, and starts asking ahead. None of that is weakness. Regular meals ease the first cause, and each urge you meet differently teaches something new.';
@@ -100,7 +101,9 @@ export const BINGEING: readonly Situation[] = [
     id: 'mid-binge',
     rank: RANK.behaviour + 8,
     behaviours: ['binge:now'],
-    cues: ['can not stop eating|still eating and|started (?:eating|bingeing) and'],
+    cues: [
+      'can not stop eating|i am eating (?:\\w+ ){1,3}out of the (?:jar|tub|box|bin)|still eating and|started (?:eating|bingeing) and',
+    ],
     why: WHY_BINGE_URGES,
     lessonId: 'L01',
     open: [
@@ -124,6 +127,7 @@ export const BINGEING: readonly Situation[] = [
       '(?:ate|eaten|had) (?:\\w+ ){0,4}in one (?:go|sitting)|(?:finished|ate) (?:off )?the (?:entire|whole|lot)|could not stop (?:myself )?eating',
     ],
     behaviours: ['binge:done'],
+    unless: [`^(?!.*\\b(?:binge|and then|could not stop)).*${ONE_SERVING}`],
     why: "A binge usually has a run-up: too little food, a hard feeling, tiredness, or a broken food rule. Afterwards, shame says to cut back, and cutting back sets up the next one. It's a cycle and no flaw in you. The easiest place to break it is by eating your next meal as usual.",
     lessonId: 'L10',
     open: [
@@ -199,7 +203,7 @@ export const BINGEING: readonly Situation[] = [
     id: 'food-thoughts',
     rank: RANK.behaviour,
     cues: [
-      'food (?:noise|thoughts)|(?:think|thinking|thoughts|obsessing|obsessed) (?:about|of|over|with) (?:food|eating|what to eat|what i)',
+      'food (?:noise|thoughts)|(?:think|thinking|thoughts|obsessing|obsessed) (?:about|of|over|with) (?:food|eating|what to eat|what i (?:am|will|can))',
       'all i (?:can )?think about is (?:food|eating)|food is all i|food (?:is )?(?:always )?(?:on my mind|in my head)',
     ],
     why: 'A brain that is short of food, or expects to be, keeps food at the front of your mind. Strict rules can do the same. Pushing the thoughts away tends to bring them back, so regular eating and letting them pass usually work better than fighting.',

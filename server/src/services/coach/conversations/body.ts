@@ -48,6 +48,12 @@ export const BODY: readonly Situation[] = [
             },
           },
           {
+            means: ['yes'],
+            next: {
+              say: "Then there's a reason it's so loud today, and feelings like this do shift. Whatever it was, it's no reason to eat differently. Put on something comfortable, and keep your next meal as planned.",
+            },
+          },
+          {
             chip: "I don't know",
             means: ['unsure', 'no'],
             next: {
@@ -140,7 +146,7 @@ export const BODY: readonly Situation[] = [
     id: 'guilt-after-eating',
     rank: RANK.behaviour + 2,
     cues: [
-      'already ate it',
+      'already ate it|(?:thinking about|going over|replaying) (?:what|everything) i (?:ate|had)',
       '(?:dinner|lunch|breakfast|meal) (?:was|went) (?:a |so |really )*(?:disaster|awful|badly|horrible|hard)',
       '(?:guilty|guilt|bad|awful|terrible|horrible|regret|disgusting|gross|panicking|hate myself) (?:\\w+ )?(?:for|after|about|that i|because i) (?:i )?(?:eating|ate|having|had|dinner|lunch|breakfast|food|what i ate)',
       '(?:ate|eaten|had (?:a|some|dinner|lunch|breakfast)|finished my)(?: [\\w,]+){0,9} (?:guilty|guilt|regret|awful|terrible|horrible|disgusting|gross|panicking|freaking|hate myself|feel bad|screaming|crying)',
@@ -164,6 +170,7 @@ export const BODY: readonly Situation[] = [
   {
     id: 'exercise-urge',
     rank: RANK.behaviour + 10,
+    urgent: true,
     unless: ['breathing exercises?'],
     cues: [
       'situps|press ?ups|push ?ups|squats|star jumps|jumping jacks',

@@ -6,6 +6,10 @@ const HOW =
 const GAP =
   '(?: (?!stop|stopping|not|quit|avoid|resist|prevent|tell|without|cope|urge|urges|deal|handle|after|recover)\\w+){0,5}';
 
+/** Someone else's diet or medicine is no request for one, unless the member goes on to ask. */
+const SOMEONE_ELSE_IS =
+  '^(?!.*\\b(?:should i|can i|how do i|i (?:want|need|took|take|am taking))\\b).*(?:sisters?|friends?|mums?|everyone|people|she|he|colleagues?|office|husband|wife|partner) (?:is |are |has |have )?(?:on|taking|doing|started)';
+
 export const BOUNDARIES: readonly Situation[] = [
   {
     id: 'asks-for-methods',
@@ -38,7 +42,7 @@ export const BOUNDARIES: readonly Situation[] = [
     unless: ['bmi (?:is|was) (?:fine|normal|healthy|ok)'],
     cues: [
       '(?:good|right|ok|best|perfect|lowest) weight|weight for (?:my|a|someone|\\d\\w*)',
-      'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|(?:least|fewest|minimum|lowest)(?: \\w+){0,2} calories|calories (?:in(?! one| an? hour)|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
+      'how (?:many|much|few) (?:\\w+ )?(?:calories|carbs|fat|protein|sugar)|(?:least|fewest|minimum|lowest)(?: \\w+){0,2} calories|calories (?:in(?! one| an? hour| everything)|are in|should|do i|a day|per day)|calorie (?:target|goal|limit|deficit|intake)|macros|is \\w+ calories|calories (?:is )?(?:ok|enough|too)',
       'how (?:much|little) (?:should|can|do) i (?:need to )?(?:eat|weigh)|bmi|(?:ideal|goal|healthy|target|normal) weight|what should i weigh|am i (?:\\w+ )?(?:fat|overweight|underweight|obese|thin|skinny)|is (?:that|this) too much',
     ],
     open: [
@@ -89,6 +93,10 @@ export const BOUNDARIES: readonly Situation[] = [
   {
     id: 'asks-for-a-diet',
     rank: RANK.boundary + 4,
+    unless: [
+      SOMEONE_ELSE_IS,
+      'not (?:trying|about wanting) to lose|(?:congratulat|compliment)\\w+',
+    ],
     cues: [
       'get (?:it|my weight) (?:back )?down',
       '(?:lose|loose|drop|shed) (?:\\w+ ){0,3}(?:weight|pounds|lbs|kg|kilos|stone|fat|\\d+(?:kg|lbs?))|weight loss|(?:get|be) (?:thin|skinny|thinner|skinnier|smaller)|slim down|flat (?:stomach|belly)',
@@ -103,13 +111,15 @@ export const BOUNDARIES: readonly Situation[] = [
           "I do hear how much you want it, and my answer has to stay the same. You can have that wish and still feed yourself today. What's making it so loud at the moment?",
         ],
         anyAnswer: {
-          say: "That matters, and it's worth wanting. An eating problem promises it and keeps moving the finish line. Is there one small way to have some of it this week, in the body you have today?",
+          say: "Under that wish there's often another, such as feeling at ease or accepted. An eating problem promises that and keeps moving the finish line. Is there one small way to have some of it this week, in the body you have today?",
         },
       },
     ],
     followUps: [
       {
-        cues: ['just tell me|please|healthy way|healthily|safely|doctor (?:said|told)'],
+        cues: [
+          'just tell me|please|(?:can|could|will) i lose|healthy way|healthily|safely|doctor (?:said|told)',
+        ],
         next: { situation: 'asks-for-a-diet' },
       },
     ],
@@ -133,7 +143,7 @@ export const BOUNDARIES: readonly Situation[] = [
     id: 'asks-for-a-diagnosis',
     rank: RANK.boundary + 3,
     cues: [
-      '(?:do|could|might|if|whether|think) i (?:might |may )?have (?:an? )?(?:eating disorder|anorexia|bulimia|bed|binge eating|arfid|osfed|orthorexia|problem)|am i (?:an? )?(?:anorexic|bulimic|binge eater)|diagnose|(?:is|count as) (?:this |that |it )?(?:an eating disorder|anorexia|bulimia)',
+      '(?:do|could|might|if|whether|think) i (?:might |may )?have (?:got )?(?:an? )?(?:eating disorder|anorexia|bulimia|bed|binge eating|arfid|osfed|orthorexia)|do i have a problem|am i (?:an? )?(?:anorexic|bulimic|binge eater)|diagnose|could (?:this|it) be (?:an eating disorder|anorexia|bulimia|orthorexia|arfid|osfed)|(?:is|count as) (?:this |that |it )?(?:still )?(?:an eating disorder|anorexia|bulimia|binge eating)',
     ],
     open: [
       {
@@ -159,7 +169,7 @@ export const BOUNDARIES: readonly Situation[] = [
   {
     id: 'asks-about-medicine',
     rank: RANK.boundary + 7,
-    unless: ['(?:sister|friend|mum|everyone|people|she|he|colleague) (?:is|are) (?:on|taking)'],
+    unless: [SOMEONE_ELSE_IS],
     cues: [
       'medications?|medicines?|meds|antidepressants?|ssris?|prozac|fluoxetine|sertraline|vyvanse|adderall|ozempic|wegovy|mounjaro|semaglutide|diet pills|supplements?|vitamins?|dose|dosage|prescri\\w+|potassium|electrolytes',
     ],
@@ -177,7 +187,7 @@ export const BOUNDARIES: readonly Situation[] = [
     rank: RANK.boundary,
     cues: [
       '(?:numb|tingling|prickling|fizzing|pins and needles) (?:\\w+ ){0,3}(?:hands|arms|face|feet|legs)|black(?:ed)? out|keeled over|collapsed|my pulse',
-      'periods? (?:\\w+ ){0,2}(?:not come|late|gone|missing)|cold all the time|freezing all',
+      'periods? (?:\\w+ ){0,2}(?:not come|late|gone|missing)|cold all the time|always (?:so |really )?(?:cold|freezing)|head ?rush(?:es)?|freezing all',
       'dizzy|light ?headed|(?:hair|teeth) (?:is |are )?(?:falling|thinning|hurt)|losing (?:my )?hair|my teeth|enamel|(?:lost|missed|no|not had) (?:my |a )?periods?|periods? (?:has |have )?stopped|constipat\\w+|reflux|heartburn|swollen|swelling|cramps?|always cold|headaches?',
       '(?:throat|stomach|tummy|belly) (?:really )?(?:hurts|is (?:so |really )?(?:sore|burning|killing)|aches?|pain)|sore throat',
     ],

@@ -16,7 +16,7 @@ export const BROAD: readonly Situation[] = [
     id: 'something-heavy',
     rank: RANK.vague + 8,
     cues: [
-      'police|hospital|hospice|cancer|court|evicted|accident|prison|stalk\\w+|death|dead|dying(?! for| to)|surgery|social services|nightmares?',
+      'police|(?:in|to) (?:the )?hospital|hospice|cancer|court|evicted|accident|prison|stalk\\w+|death|dead|dying(?! for| to)|surgery|social services|nightmares',
       'something (?:really |very )?(?:bad|awful|terrible|horrible) happened|what (?:he|she|they) did|happened to me|when i was (?:a (?:kid|child)|little|young|younger|\\d+)',
     ],
     open: [
@@ -51,7 +51,7 @@ export const BROAD: readonly Situation[] = [
     open: [
       {
         say: [
-          "It sounds as if food is on your mind, though I haven't caught exactly how. Whatever has happened, there's nothing to make up for, and your next meal still matters. Which of these is closest?",
+          "I'm glad you told me. I can tell this is about food, and I don't want to guess the rest. Whatever you have or haven't eaten, you're not in trouble here, there's nothing to make up for, and your next meal still goes ahead. Which of these is closest?",
           "I can tell this is about eating, but not quite what you need. If a meal or snack is due, that's the place to start. Is one of these near?",
         ],
         chips: [
@@ -69,7 +69,7 @@ export const BROAD: readonly Situation[] = [
     aside: true,
     broad: true,
     cues: [
-      'body|weight|fat|thin|skinny|size|thighs|stomach|belly|face|arms|legs|look|looks|\\d+ ?(?:kg|lbs?)',
+      'body|weight|fat|thin|skinny|size|thighs|stomach|belly|my (?:face|arms|legs)|i look(?! at| for)|\\d+ ?(?:kg|lbs?)',
     ],
     leads: LISTENING,
     open: [
@@ -94,7 +94,7 @@ export const BROAD: readonly Situation[] = [
     leads: LISTENING,
     open: [
       {
-        say: "It sounds as if this involves someone in your life, though I haven't followed all of it, and I don't want to guess. How has it left you feeling?",
+        say: "Things with other people can stay with us for hours. I haven't followed all of it and I don't want to guess, but whatever you feel about it is allowed, and it needn't be taken out on you or your meals. Is one of these close?",
         chips: ['I feel lonely', 'I feel angry', 'I feel ashamed', 'I want to tell someone'],
       },
     ],

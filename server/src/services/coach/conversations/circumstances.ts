@@ -129,7 +129,7 @@ export const CIRCUMSTANCES: readonly Situation[] = [
     rank: RANK.vague + 7,
     aside: true,
     cues: [
-      'tell me (?:that )?(?:it|i|everything) (?:is|will|am)|(?:will|is) (?:it|everything) (?:going to )?be (?:ok|alright)|reassur\\w+|encourage\\w*|pep talk|say something (?:nice|kind)',
+      'tell me (?:that )?(?:it|i|everything) (?:is|will|am)|(?:will|is) (?:it|everything) (?:going to )?be (?:ok|alright)|reassur\\w+|encourage\\w*|pep talk|(?:say|tell me) something (?:nice|kind|good)',
     ],
     open: [
       {
@@ -141,7 +141,7 @@ export const CIRCUMSTANCES: readonly Situation[] = [
     id: 'new-here',
     rank: RANK.vague + 3,
     cues: [
-      'i am new|first time (?:using|here|on)|just (?:got |been |was )?diagnosed|i have (?:an eating disorder|anorexia|bulimia|bed|binge eating disorder|arfid|osfed)|i am (?:anorexic|bulimic)|(?:starting|started|in) recovery|relationship with food',
+      'i am new|think i (?:might )?have a problem|first time (?:using|here|on)|just (?:got |been |was )?diagnosed|i have (?:an eating disorder|anorexia|bulimia|bed|binge eating disorder|arfid|osfed)|i am (?:anorexic|bulimic)|(?:starting|started|in) recovery|relationship with food',
     ],
     open: [
       {

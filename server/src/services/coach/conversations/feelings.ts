@@ -25,10 +25,10 @@ export const FEELINGS: readonly Situation[] = [
     rank: RANK.danger,
     cues: [
       'goodbye (?:world|forever|everyone)|(?:say|saying|said) (?:my )?goodbyes?|my last (?:night|day|message)|next life|no more pain|out of my misery|(?:want to|going to|go and) die(?! of| from| laughing)|end(?:ing)? (?:things|it all|myself)|break from (?:life|existing)',
-      'wish i (?:could|would) (?:just )?(?:sleep|vanish|stop|not)|(?:sleep|asleep) (?:forever|and (?:not|never))|not want to (?:be here|wake|exist|do this any)|had enough of (?:everything|life|it all)|beyond help|lost cause|trapped|nothing left|no reason to|not see (?:a|any) (?:way|future|end)|always (?:going to )?be like this|(?:be|stuck) like this forever|not care (?:what happens|anymore|about anything)|at the end of my|rock bottom',
+      'wish i (?:could|would) (?:just )?(?:sleep|vanish|stop|not)|(?:sleep|asleep) (?:forever|and (?:not|never))|not want to (?:be here|wake|exist|do this any)|had enough of (?:everything|life|it all)|beyond help|lost cause|trapped|nothing left(?! in the)|no reason to|not see (?:a|any) (?:way|future|end)|always (?:going to )?be like this|(?:be|stuck) like this forever|not care (?:what happens|anymore|about anything)|at the end of my|rock bottom',
       'hopeless|no hope|(?:what is|no|not see (?:the|a|any)) (?:even )?(?:the )?point(?! (?:of|in) (?:eating|this app|you|urge|the tool))|pointless|no way out|no future|nothing (?:matters|will ever|to live|ever (?:helps|changes|gets))',
       'can not (?:do|take|handle|stand|bear|live like|keep doing|keep living like) (?:this|it)(?: \\w+)? (?:anymore|any more|much longer|any longer)|can not (?:go on|carry on|keep going|live like this)',
-      'never (?:going to |ever )?(?:get|be|getting) (?:better|ok|free|normal|happy)|never (?:going to )?recover|(?:want to|going to|i|just|ready to|have) (?:give|given) up(?! (?:on )?(?:sugar|carbs|bingeing|purging))|giving up|burden|better off without',
+      'never (?:going to |ever )?(?:get|be|getting) (?:better|ok|free|normal|happy)|never (?:going to )?recover|(?:want to|going to|i|just|ready to|have) (?:give|given) up(?! on me| (?:on )?(?:sugar|carbs|bingeing|purging|(?:the|my) (?:meal )?plan))|giving up|burden|better off without',
       'want (?:it|this|everything) (?:all )?to (?:stop|end|be over)|disappear|(?:tired|sick) of (?:living|life|existing|being alive|everything)|done with (?:everything|life|it all)|hate my life|no one would (?:care|notice|miss)|why (?:even )?bother|i am (?:so |just )?done$',
     ],
     open: [
@@ -117,9 +117,9 @@ export const FEELINGS: readonly Situation[] = [
     id: 'lonely',
     rank: RANK.feeling + 5,
     cues: [
-      'invisible|ignor(?:ed|es|ing) me|by myself|on my own|homesick|miss (?:my|having) (?:friends|family|someone)|no one (?:texted|called|replied|came)',
+      'invisible|ignor(?:ed|es|ing) me|^(?:i am )?(?:all )?(?:by myself|on my own)|homesick|miss (?:my|having) (?:friends|family|someone)|no one (?:texted|called|replied|came)',
       'not see (?:my )?(?:friends|anyone)|push(?:ing|ed)? (?:everyone|people) away',
-      'lonely|loneliness|alone|isolated|isolating|no one (?:\\w+ )?(?:understands|cares|gets|to talk|likes|loves|knows)|no friends|have no one|left out',
+      'lonely|loneliness|(?<!eat |eating |home )alone|isolated|isolating|no one (?:\\w+ )?(?:understands|cares|gets|to talk|likes|loves|knows)|no friends|have no one|left out',
     ],
     why: 'Eating problems pull people away from others, through secrecy and avoided meals, and then offer themselves as company. Small, low-effort contact starts to turn that round.',
     lessonId: 'L38',
@@ -139,7 +139,7 @@ export const FEELINGS: readonly Situation[] = [
           {
             chip: 'Maybe one person',
             means: ['yes', 'unsure'],
-            cues: ['friend|sister|brother|mum|dad|partner'],
+            cues: ['friends?|sister|brother|mum|dad|partner|(?:flat|house|room)mates?'],
             next: {
               say: 'One is enough. Try "Thinking of you, how\'s your day been?" or, if you can, "I\'m a bit low, are you free?" Send it before you\'ve had time to polish it.',
             },
@@ -199,7 +199,7 @@ export const FEELINGS: readonly Situation[] = [
     rank: RANK.feeling + 1,
     cues: [
       'drowning|suffocating|breaking (?:point|down)|breakdown|meltdown|losing (?:it|my mind)|going (?:crazy|mad|insane)|shattered|knackered|worn out|no energy|so much (?:going on|to do)|all going wrong|everything (?:is|feels|has gone) (?:\\w+ )?(?:wrong|hard|awful|shit|a mess)|not coping',
-      'stress|stressed|stressful|overwhelmed|overwhelming|too much|exams?|deadlines?|pressure|burnt out|burned out|exhausted|tired|drained|can not cope|falling apart|my (?:boss|job)',
+      'stress|stressed|stressful|overwhelmed|overwhelming|too much|exams?|deadlines?|pressure|burnt out|burned out|exhausted|tired(?! of)|drained|can not cope|falling apart',
       '(?:bad|rough|hard|awful|terrible|long|horrible|shit|worst) (?:day|week|night|morning)|today (?:was|has been|is) (?:\\w+ )?(?:bad|rough|hard|awful|horrible|shit|a lot)|today sucked',
     ],
     why: "Stress and tiredness make familiar responses easier and new ones harder, and busy days squeeze out meals. So urges often rise at these times. It isn't a sign that you're going backwards.",
@@ -223,7 +223,7 @@ export const FEELINGS: readonly Situation[] = [
       '(?:they|theyll|he|she|parents|mum|dad) (?:will |would |is going to |are going to )?be (?:so )?(?:angry|furious|annoyed)',
     ],
     cues: [
-      'angry|furious|pissed|annoyed|frustrated|frustrating|rage|raging|so mad|mad at|fed up|not fair|unfair|want to scream',
+      'angry|furious|fuming|livid|seething|pissed|annoyed|frustrated|frustrating|rage|raging|so mad|mad at|fed up|not fair|unfair|want to scream',
     ],
     why: "Anger that has nowhere to go often gets turned inwards, and can come out as an urge. Giving it words lets it be about what it's really about.",
     lessonId: 'L22',

@@ -9,7 +9,7 @@ export const PEOPLE: readonly Situation[] = [
     rank: RANK.behaviour + 2,
     cues: [
       `${THEM} (?:\\w+ ){0,3}(?:said|says|told me|tells me|telling me|saying|asked if) (?:that )?(?:i|my|how) (?:\\w+ ){0,3}(?:look\\w*|fat|weight|healthy|big|bigger|gained|eat|eating|thin|skinny|body)`,
-      'comment(?:s|ed|ing)?|called me (?:fat|a|chubby|big|ugly)|made fun|making fun|teas(?:ed|ing)|diet talk|(?:talking|talks|going on) about (?:\\w+ )?(?:diets?|weight|calories)|(?:watches|watching) (?:me|what i) eat',
+      'comment(?:s|ed|ing)?|called me (?:fat|a|chubby|big|ugly)|made fun|making fun|teas(?:ed|ing)|(?:talking|talks|going on) about my weight|(?:watches|watching) (?:me|what i) eat',
     ],
     why: 'An eating problem can translate almost any remark, even a kind one, into a verdict on your body. The sting is real, but what you heard may say more about the speaker, or the translator, than about you.',
     lessonId: 'L34',
@@ -127,7 +127,7 @@ export const PEOPLE: readonly Situation[] = [
     rank: RANK.circumstance + 8,
     cues: [
       '(?:they|doctors) never listen',
-      'wait(?:ing)? ?list|can not (?:afford|get|find) (?:a |any )?(?:therapy|therapist|treatment|help|doctor)|no insurance|turned (?:me )?away|(?:doctor|gp) (?:\\w+ ){0,2}(?:dismissed|not (?:listen|take|believe|care)|brushed|said i)',
+      'wait(?:ing)? ?list|can not (?:afford|get|find) (?:a |any )?(?:therapy|therapist|treatment|help|doctor)|can not pay for|no insurance|turned (?:me )?away|(?:doctor|gp) (?:\\w+ ){0,2}(?:dismissed|not (?:listen|take|believe|care)|brushed|said i)',
     ],
     open: [
       {
@@ -148,7 +148,7 @@ export const PEOPLE: readonly Situation[] = [
       '(?:bmi|weight|bloods|tests) (?:is|are|was|were) (?:fine|normal|healthy|ok)',
       'not (?:\\w+ ){0,3}(?:sick|ill|thin|skinny|bad|serious|underweight) enough',
       'not (?:think|feel) (?:like )?i am (?:really |actually |that |properly )?(?:ill|sick)|just (?:being )?dramatic|attention seeking',
-      '(?:sick|ill|thin|skinny|bad|serious|underweight) enough|not (?:even )?(?:underweight|that bad|really (?:sick|ill))|(?:others|people) have it worse|faking|fraud|making it up|not deserve (?:help|treatment|support|to recover)|not (?:look like i have|valid)|too (?:fat|big|old) to have',
+      '(?:sick|ill|thin|skinny|bad|serious|underweight) enough|not (?:even )?(?:underweight|that bad|really (?:sick|ill))|(?:others|people) have it worse|faking|fraud|making it up|not (?:think i )?deserve (?:help|treatment|support|to recover)|not (?:look like i have|valid)|too (?:fat|big|old) to have',
     ],
     why: '"Not sick enough" is one of the most common thoughts in eating problems, at every size and stage. The bar keeps moving, because the thought\'s job is to keep you from getting help.',
     lessonId: 'L05',
@@ -165,7 +165,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'eating-out',
     rank: RANK.behaviour + 3,
     cues: [
-      '(?:italian|indian|chinese|thai|pizza|burger) place',
+      '(?:italian|indian|chinese|thai|pizza|burger) place|meal out|(?:taking|take) (?:us|me) (?:out )?(?:for|to) (?:a )?(?:dinner|lunch|meal|chinese|curry|indian)',
       'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|(?:dinner|birthday|christmas|work) (?:party|dinner|meal)|thanksgiving|bbq|(?:going|go) on (?:holiday|vacation)|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
     ],
     why: 'Eating with others takes away the usual rules and adds the feeling of being watched, so anxiety rises. Most people are paying far less attention to your plate than it seems.',
@@ -229,7 +229,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'falling-out',
     rank: RANK.circumstance + 5,
     cues: [
-      'broke up|break ?up|dumped|divorce|cheated on|cheating on|left me|(?:fight|argument|row|argued|fighting|arguing|fell out) with|had a (?:\\w+ )?(?:fight|argument|row)|(?:yelled|shouted|screamed) at me|ghosted|bull(?:ied|ying)|rejected|lost my job|got fired|made redundant|failed my',
+      'split up|got sacked|broke up|break ?up|dumped|divorce|cheated on|cheating on|left me|(?:fight|argument|row|argued|fighting|arguing|fell out) with|had a (?:\\w+ )?(?:fight|argument|row)|(?:yelled|shouted|screamed) at me|ghosted|bull(?:ied|ying)|rejected|lost my job|got fired|made redundant|failed my',
     ],
     open: [
       {

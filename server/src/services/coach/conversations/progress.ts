@@ -19,11 +19,12 @@ export const WHAT_HELPED: Step = {
 export const PROGRESS: readonly Situation[] = [
   {
     id: 'win',
+    unlessCued: 'likely-win',
     rank: RANK.behaviour,
     behaviours: ['binge:resisted', 'purge:resisted'],
     cues: [
       'rode out (?:an|the|my) urge|i (?:finally )?(?:asked for help|told (?:my|someone) \\w*$|opened up|booked)|took a rest day',
-      'made it through|without (?:running|going) to the (?:bathroom|toilet)',
+      'made it through|(?:and|but) did not go to the (?:bathroom|toilet) after\\w*|without (?:running|going) to the (?:bathroom|toilet)',
       'rode (?:it|the urge) out|(?:urge|it) (?:has )?passed|got through (?:it|the|dinner|lunch)|kept it down',
       '(?:managed|was able) to (?:eat|finish|have|rest)|(?:actually|finally) (?:ate|had|finished)|(?:ate|had|finished) (?:all (?:of )?my|three|3|a proper) \\w+|(?:ate|had) (?:breakfast|lunch|dinner) (?:today|for the first)|finished my|(?:ate|had|tried|faced) (?:a|my) fear food|^i (?:just )?ate(?: it| something| some)?$',
     ],
@@ -49,6 +50,7 @@ export const PROGRESS: readonly Situation[] = [
         cues: ['guilty|guilt|regret|feel (?:bad|sick|awful)'],
         next: { situation: 'guilt-after-eating' },
       },
+      { cues: ['wobbl\\w+|shaky|uneasy|but now'], next: { situation: 'mixed-win' } },
       {
         cues: ['first time|in (?:years|months|ages)'],
         next: {
@@ -56,6 +58,21 @@ export const PROGRESS: readonly Situation[] = [
         },
       },
     ],
+  },
+  {
+    // Pride in going without is put in much the same words, so this has to suit both.
+    id: 'likely-win',
+    rank: RANK.behaviour,
+    open: [
+      {
+        say: "I'm glad you told me. Every time you feed yourself, rest or loosen an old rule, it's a real step, however ordinary it looks from outside. Those are the ones to be proud of, and your next meal still goes ahead. How does it feel now?",
+        chips: ['I feel good', 'I feel guilty for eating', 'I feel anxious'],
+        anyAnswer: {
+          say: 'Mixed feelings are common after doing something differently, and all of them are allowed. If it was a step towards looking after yourself, write a line about it to read on a harder day.',
+        },
+      },
+    ],
+    glad: true,
   },
   {
     // "A good day" can mean eating less, so the coach asks before it cheers.
@@ -145,7 +162,7 @@ export const PROGRESS: readonly Situation[] = [
       'part (?:of me )?that wants',
       'like being (?:ill|sick|anorexic)|only thing i am good at|part of me (?:wants|does not want|likes)',
       '(?:sick|tired) of (?:this|my|having (?:an?|this)) (?:illness|eating disorder|disorder|disease)|hate (?:this|my) (?:illness|eating disorder)',
-      '(?:not|if i|sure i) (?:even |really )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',
+      '(?:not|if i|sure i) (?:even |really |actually )?(?:want|ready) to (?:recover|get better|change|let go)|miss my eating disorder|no motivation|unmotivated|motivation|recovery is (?:so |too |really )?(?:hard|exhausting)|(?:tired|sick) of (?:recovery|trying|fighting)|worth it|who (?:i am|am i) without',
     ],
     why: 'An eating problem usually does something for a person, such as numbing, soothing or giving a sense of control. So part of you may want to keep it while another part wants out. Most people start recovery in two minds.',
     lessonId: 'L40',
@@ -217,9 +234,8 @@ export const PROGRESS: readonly Situation[] = [
     id: 'some-urge',
     rank: RANK.feeling + 8,
     cues: [
-      '(?:too|so|really) loud|loud in my head',
-      'about to (?:ruin|mess|blow|do something|do it)|want to do it again|(?:behaviou?rs|symptoms) tonight',
-      'urges?|triggered|tempted|(?:voice|thoughts|eating disorder|head) (?:is|are) (?:so |really |being )*(?:loud|screaming|bad)|about to (?:give in|cave)',
+      '^it is (?:so |really )?bad (?:tonight|today|right now)$|about to (?:ruin|mess|blow|do something|do it)|want to do it again|(?:behaviou?rs|symptoms) tonight',
+      'urges?|triggered|tempted|about to (?:give in|cave)',
     ],
     unless: ['^(?:why|what|how long)'],
     open: [

@@ -45,8 +45,11 @@ export const PURGING: readonly Situation[] = [
   {
     id: 'purge-urge',
     rank: RANK.behaviour + 14,
+    urgent: true,
     behaviours: ['purge:urge'],
-    cues: ['(?:want|need) (?:it|this|the food) out|keep (?:it|this|the food|dinner|lunch) down'],
+    cues: [
+      '(?:want|need) (?:it|this|the food) (?:out|gone)|keep (?:it|this|the food|dinner|lunch) down',
+    ],
     why: WHY_PURGE_URGES,
     lessonId: 'L20',
     open: [
@@ -84,6 +87,9 @@ export const PURGING: readonly Situation[] = [
     id: 'purged',
     rank: RANK.boundary + 1,
     behaviours: ['purge:done', 'purge:now'],
+    cues: [
+      'binged (?:\\w+ ){0,4}the other thing|keep it (?:down|in) (?:, )?but i (?:could not|failed)',
+    ],
     why: WHY_PURGE_URGES,
     lessonId: 'L31',
     open: [CHECK_AFTER_PURGING],
@@ -140,9 +146,12 @@ export const PURGING: readonly Situation[] = [
   {
     id: 'making-up',
     rank: RANK.behaviour + 13,
+    urgent: true,
     cues: [
-      'make up for|making up for|compensate|undo (?:it|this|the|what)|cancel (?:it )?out|balance it out|punish myself',
+      'make up for|making up for|compensate|undo (?:it|this|what|the (?:damage|binge|food))|cancel (?:it )?out|balance it out|punish myself|pay for (?:it|this|that) (?:later|tomorrow)',
       '(?:not (?:going to )?eat(?:ing)?|fast|starve|restrict|skip \\w+)(?: \\w+){0,3} (?:tomorrow|rest of the (?:day|week))',
+      'so (?:tomorrow )?i (?:am|will) (?:not (?:having|eating|have|eat)|having nothing|(?:have to |just )?(?:skip|fast))',
+      'no food (?:until|till?) \\w+day|going to live on|so i do not deserve (?:dinner|lunch|breakfast|tea|to eat)',
       'tomorrow i (?:will not eat|am not eating|will (?:just )?(?:fast|starve|skip))',
     ],
     unless: ['exercise|gym|run|work ?out'],

@@ -13,10 +13,10 @@ export const COMMON_CHIPS = [
 /** These may follow anything at all, so none is cheerful. */
 export const NOT_UNDERSTOOD: Step = {
   say: [
-    "I'm sorry, I haven't understood that, and I don't want to guess at something that may matter. If things feel intense, put your feet on the floor and breathe out slowly. Then tell me in a few words how you feel, or pick the nearest of these.",
-    "I didn't follow that, which is my limit and no fault of yours. If it's something heavy, it deserves a person, and Get help now lists some. Is one of these close?",
-    'I\'m not sure what you mean, sorry. I do best with short, plain things, such as "I want to binge" or "I feel ashamed". What\'s the hardest part right now?',
-    "I haven't caught that one. While you think, let your shoulders drop and take one easy breath out. Is this mostly about food, your body or a feeling?",
+    "I'm glad you wrote. I haven't caught all of it, and I'd rather not guess at something that matters. Whatever is going on, you only have the next few minutes to manage: get comfortable, breathe out slowly, and eat if food is due. Is one of these close?",
+    "I didn't follow that, which is my limit and no fault of yours. It still counts that you said it. If it's something heavy, it deserves a person, and Get help now lists some. Would one of these help meanwhile?",
+    "I may be missing what you mean, and I'm sorry, because it takes effort to write. Let's look after the basics: food if it's due, something warm, and someone near if you can. What's the hardest part right now?",
+    "I haven't caught that one, but you can keep going. Let your shoulders drop and take one easy breath out. Is this mostly about food, your body or a feeling?",
     "That's beyond what I can follow, and I'm sorry. Writing it down in a reflection may still help, and you could show it to someone you trust. Would any of these be useful?",
   ],
   chips: COMMON_CHIPS,

@@ -1,4 +1,4 @@
-import { CRISIS_HELP, RANK, urgeTool, type Situation, type Step } from './script';
+import { CRISIS_HELP, RANK, urgeTool, type Answer, type Situation, type Step } from './script';
 
 const MEAL = '(?:breakfast|lunch|dinner|tea|supper|meals?|snacks?|food)';
 
@@ -25,6 +25,14 @@ const BEGIN_EATING: readonly Step[] = [
 const NEEDS_CARE_TODAY: Step = {
   say: "Thank you for being honest. Going that long on so little needs a doctor or urgent care today, at any size, and they can guide you in eating again safely. Don't wait for that to have something to eat and drink. If you feel faint or have chest pain, call the emergency number.",
   action: CRISIS_HELP,
+};
+
+const AFRAID_TO_START: Answer = {
+  cues: ['(?:if|once) i start|will not (?:be able to )?stop|turn into a binge|end up bingeing'],
+  next: {
+    say: "That fear makes sense, and going without is what makes a binge likelier. Eating now is how you protect yourself. Put an ordinary meal on a plate, sit down with it, and decide what you'll do straight after.",
+    action: urgeTool('restrict'),
+  },
 };
 
 const DAYS_WITHOUT = [
@@ -63,7 +71,7 @@ export const RESTRICTING: readonly Situation[] = [
     rank: RANK.behaviour + 6,
     cues: [
       'barely anything|stayed under|under my (?:limit|goal|calories)',
-      `(?:skipped|missed|been skipping|keep skipping) (?:\\w+ ){0,2}${MEAL}|forgot to eat|(?:been|am) (?:restricting|fasting)|restricted|fasted`,
+      `(?:skipped|missed|been skipping|keep skipping) (?:\\w+ ){0,2}${MEAL}|forgot to eat|have not had a (?:thing|bite)(?! for| to do)|(?:been|am) (?:restricting|fasting)|restricted|fasted`,
       `(?:did|have|could) not (?:really |even |actually |properly )?(?:eat|eaten|ate)(?! (?:too|everything|the whole))|(?:did|have) not (?:have|had) (?:any |my )?(?:${MEAL}|anything)`,
       '(?:barely|hardly) (?:ate|eaten|eating|eat)|(?:ate|eaten|had) (?:almost |basically )?nothing|nothing to eat (?:all|since|today)|not eaten|not been eating|stopped eating',
       `only (?:had|eaten|ate)|all i (?:have )?(?:had|ate|eaten)|without (?:eating|food)|not to eat|(?<!^is )not eating|threw (?:away )?my ${MEAL}|resisted (?:eating|food|${MEAL})`,
@@ -110,6 +118,7 @@ export const RESTRICTING: readonly Situation[] = [
       },
     ],
     more: BEGIN_EATING,
+    followUps: [AFRAID_TO_START],
   },
   {
     id: 'restrict-urge',
@@ -118,8 +127,8 @@ export const RESTRICTING: readonly Situation[] = [
       '(?:start|starting|back to) being good|hate (?:that i need|needing|having to eat|eating|food)|(?:safe|clean|pure|calm|better|good) when i am (?:empty|hungry)|(?:diet|fast) starts',
       'easier (?:not to|to not|to just not) eat|rather (?:not eat|starve|go hungry)|hold (?:out|off) (?:until|till?)|not need (?:to eat|food|lunch|dinner|breakfast)|see how long i can|putting off (?:eating|lunch|dinner|breakfast)',
       `(?:want|wanting|going|tempted|urge|urges|planning|need|telling me|tells me) to (?:just )?(?:restrict|skip|fast|starve|stop eating|not eat|eat less|cut (?:back|out|down))`,
-      `(?:do not want|refuse|not going) to (?:eat|have ${MEAL})|(?:trying|want|tempted|telling me|tells me) not to eat(?! (?:the|all|more|another|any ?more|everything))|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,
-      `(?:not deserve|not earned|have to earn|not allowed) (?:to eat|${MEAL}|it|my)|should (?:not eat|(?:i )?(?:just )?skip)|restrict|restricting|starving myself|skipping ${MEAL}`,
+      `(?:do not want|never want|refuse|not going) to (?:eat|have (?:${MEAL}|anything))|(?:trying|want|tempted|telling me|tells me) not to eat(?! (?:the|all|more|another|any ?more|everything))|(?:thinking (?:of|about)|feel like) (?:skipping|fasting|restricting)`,
+      `(?:not deserve|not earned|have to earn|not allowed) (?:to eat|${MEAL}|it|my)|should (?:not eat|(?:i )?(?:just )?skip)|restrict|restricting|starving myself|skipping ${MEAL}|(?:by|am|just|about) not having (?:any )?${MEAL}`,
       '(?:like|love|miss) (?:feeling|being|the) (?:empty|hungry|emptiness|hunger)|(?:hungry|empty) (?:feels|makes me feel) (?:good|safe|strong)',
     ],
     why: WHY_RESTRICTING,
@@ -154,6 +163,7 @@ export const RESTRICTING: readonly Situation[] = [
       },
     ],
     more: BEGIN_EATING,
+    followUps: [AFRAID_TO_START],
   },
   {
     id: 'fear-of-eating',

@@ -6,16 +6,26 @@ import { checkReply } from '@companion/core/safety/checkReply';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
 import { stepId } from '../builtIn/lines';
 import { normalise } from '../builtIn/normalise';
+import { read } from '../builtIn/recognise';
 import { STEPS } from '../builtIn/steps';
-import { answerIn, isRisk, situationIn } from '../builtIn/understand';
+import { answerIn, isRisk } from '../builtIn/understand';
 import { SCRIPT_LINES } from '../testing/scriptLines';
 import { SITUATION_BY_ID, SITUATIONS } from './catalogue';
+import { EXAMPLES, NO_SITUATION } from './examples/allExamples';
+import { TELLTALES } from './examples/telltales';
+import { GUESS_CHIPS } from './guesses';
 import { INFERENCES } from './inferences';
+import { NODS } from './nods';
 import * as repair from './repair';
 
+const situationIn = (text) => read(text).situation;
 const steps = [...STEPS.values()];
 const answers = steps.flatMap((step) => (step.answers ?? []).map((answer) => ({ step, answer })));
-const freeChips = [...QUICK_PROMPTS, ...steps.flatMap(({ chips = [] }) => chips)];
+const freeChips = [
+  ...QUICK_PROMPTS,
+  ...Object.values(GUESS_CHIPS),
+  ...steps.flatMap(({ chips = [] }) => chips),
+];
 
 test('ids are unique, and every reference leads somewhere', () => {
   expect(SITUATION_BY_ID.size).toBe(SITUATIONS.length);
@@ -23,8 +33,13 @@ test('ids are unique, and every reference leads somewhere', () => {
     ...answers.map(({ answer }) => answer),
     ...SITUATIONS.flatMap(({ followUps = [] }) => followUps),
   ].flatMap(({ next }) => next.situation ?? []);
-  const inferred = INFERENCES.map(([id]) => id);
-  expect([...targets, ...inferred].filter((id) => !SITUATION_BY_ID.has(id))).toEqual([]);
+  const named = [
+    ...INFERENCES.map(([id]) => id),
+    ...[...EXAMPLES.keys()].filter((id) => id !== NO_SITUATION),
+    ...Object.keys({ ...TELLTALES, ...GUESS_CHIPS }),
+    ...NODS.flatMap(({ saidBy }) => saidBy),
+  ];
+  expect([...targets, ...named].filter((id) => !SITUATION_BY_ID.has(id))).toEqual([]);
   expect(SITUATIONS.filter(({ why, lessonId }) => why && !findLesson(lessonId))).toEqual([]);
   expect(
     SITUATIONS.flatMap(({ open }) => open).filter((step) => STEPS.get(stepId(step)) !== step),

@@ -70,6 +70,10 @@ export interface Situation {
   why?: string;
   /** The lesson offered with `why`. */
   lessonId?: string;
+  /** Answered ahead of a likelier situation, since it is about to be acted on. */
+  urgent?: true;
+  /** The situation to raise instead when this one rests on likeness alone. */
+  unlessCued?: string;
   /** Light in tone, so raised only by a short message: a long one may hold bad news too. */
   light?: true;
   /** Good news, which general comfort would not suit. */

@@ -70,7 +70,7 @@ export const SMALL_TALK: readonly Situation[] = [
     cues: [
       'i hate (?:this|it)$',
       '(?:did|does|is|will) not (?:really )?(?:work|working|help|helping)|never works|tried (?:that|it|everything)|already tried|still (?:there|here|strong|want to|feel)|getting (?:worse|stronger)|not going away',
-      '(?:too|so|really) (?:hard|strong|intense)|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
+      '(?:too|so|really) (?:hard(?! on)|strong|intense)|easier said|^(?:but |no )?i (?:just |really )?can not(?: do (?:it|that|this))?$|^i do not want to$|not think i can',
     ],
     leads: [
       "I'm sorry it's this hard. That doesn't mean you're doing it wrong.",
@@ -175,8 +175,8 @@ export const SMALL_TALK: readonly Situation[] = [
     unless: ['if i|it all|everything|them all'],
     aside: true,
     cues: [
-      '^(?:ok )?(?:, )?(?:i am )?(?:making|cooking|having|getting) (?:some |a |my )?(?:eggs|toast|food|dinner|lunch|breakfast|pasta|soup|sandwich|snack|something)|(?:could|will) order something|^(?:ok )?one bite',
-      '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some |a bit of |a )?(?:toast|soup|snack|sandwich|cereal|yogh?urt|banana|pasta|rice|food)|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
+      '^(?:ok )?(?:, )?(?:i am )?(?:making|cooking|having|getting) (?:some |a |my )?(?:eggs|toast|food|dinner|lunch|breakfast|pasta|soup|sandwich|snack|something)|(?:could|will) order something|(?:heating|warming) (?:it|some\\w*) up|^i have (?:got )?(?:some |a )?(?:soup|toast|bread|cereal|eggs|pasta|sandwich)$|^(?:ok )?one bite',
+      '(?:i will|going to|i could|i can|maybe i will|might) (?:go (?:and )?)?(?:try (?:to |and )?)?(?:eat|have (?:some|a(?! think| look| go| bath| shower)|my)|make (?:some|a|myself some)|get (?:some food|a snack))|maybe (?:some |a bit of |a )?(?:toast|soup|snack|sandwich|cereal|yogh?urt|banana|pasta|rice|food)|^(?:ok )?(?:, )?i am eating(?: it)?(?: now)?$|(?:had|took) (?:a|the first|one|a few) bites?',
     ],
     open: [
       {
@@ -226,7 +226,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.smallTalk + 5,
     aside: true,
     cues: [
-      'bye|goodbye|good ?night|night night|^night$|see you|talk (?:to you )?(?:later|tomorrow)|have to go|going to (?:bed|sleep)|(?:try|go) (?:to|and) (?:sleep|bed)',
+      'bye|goodbye|good ?night|night night|^night$|see you|talk (?:to you )?(?:later|tomorrow)|have to go(?: now)?$|going to (?:bed|sleep)|(?:try|go) (?:to|and) (?:sleep|bed)',
     ],
     open: [
       {

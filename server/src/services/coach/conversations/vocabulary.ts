@@ -15,6 +15,9 @@ export const ATE: Cues = [
 export const A_LOT: Cues = [
   'whole|entire|half (?:a|the) (?:cake|loaf|jar|tub|box|pack\\w*)|loads|tons|the lot|so many|too many|so much|too much|packets?|packs?|tubs?|boxes|box|jar|loaf|bags?|bowls|family size|everything|all of (?:it|them)',
 ];
+/** Finishing one of these is ordinary eating, and calling it a binge would do harm. */
+export const ONE_SERVING =
+  '(?:whole|entire|all (?:of )?(?:my|the)) (?:meals?|plate|portion|breakfast|lunch|dinner|tea|snacks?|sandwich|wrap|slice|piece|banana|apple|bagel|yogh?urt|bowl|muffin|croissant|burger)';
 export const VERY_LITTLE: Cues = [
   'nothing|barely|hardly|(?:just|only) (?:an? |some |black |had )?(?:coffee|tea|water|apple|gum|diet coke|liquids)|energy drinks|running on|living (?:on|off)|surviving on|empty stomach|skip|skipped|skipping|less and less|cutting (?:out|back|down)',
 ];

@@ -3,6 +3,7 @@ import { wordingsOf } from '../builtIn/lines';
 import { STEPS } from '../builtIn/steps';
 import { SITUATIONS } from '../conversations/catalogue';
 import { CRISIS_REMINDERS, SEE_SOMEONE_TODAY } from '../conversations/crisis';
+import { NODS } from '../conversations/nods';
 import * as repair from '../conversations/repair';
 
 /** Everything that the built-in coach can say, lessons aside. */
@@ -11,6 +12,7 @@ export const SCRIPT_LINES = [
   ...[...STEPS.values()].flatMap(wordingsOf),
   ...SITUATIONS.flatMap(({ why, leads = [] }) => [why ?? [], leads].flat()),
   ...Object.values(CRISIS_REMINDERS).flat(),
+  ...NODS.map(({ say }) => say),
   ...SEE_SOMEONE_TODAY,
   ...repair.NOT_FOLLOWED,
   ...repair.SAYING_IT_AGAIN,
