@@ -45,7 +45,7 @@ const HELD_BACK =
   /^ free\b|\b(?:but|and) (?:i )?(?:did not(?: do it| give in| act on it)?(?: ,|$| and| so| though| in the end)|resisted|rode it|stopped myself|got through|it passed|held (?:off|on)|managed not)/;
 const GAVE_IN = /\b(?:but|and|so) (?:then )?(?:i )?(?:did(?: it)?(?: anyway| ,|$)|gave in|caved)/;
 const STILL_WANTS =
-  /^ yet\b|\bbut (?:i )?(?:really |still |so )*(?:want to(?! eat)|might|am going to)/;
+  /^ yet\b|\bbut (?:tonight |today |now |right now )?(?:i )?(?:really |still |so )*(?:want to(?! eat)|might|am going to)/;
 const REGULARLY = /^(?: \w+){0,3} (?:every|most|daily|all the time|for (?:years|months|weeks))/;
 const ONLY_A_NAME = /^ (?:eating )?disorder/;
 /** "It wasn't even a binge" and "I'm not going to purge" raise something else. */
@@ -77,6 +77,8 @@ function markedStance(before: string, form: Form): Stance {
 }
 
 function stanceOf(before: string, after: string, form: Form): Stance {
+  // "I can't eat without throwing up" tells of a habit.
+  if (/\b(?:can not|never) (?:\w+ ){1,5}without $/.test(before)) return 'habit';
   const stance = markedStance(before, form);
   if (stance === 'resisted') return STILL_WANTS.test(after) ? 'urge' : stance;
   if (form === 'past') return stance;

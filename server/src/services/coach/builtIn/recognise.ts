@@ -44,7 +44,7 @@ const NEEDS = {
   doubt: 0.1,
   cued: 0.2,
   urgent: 0.3,
-  uncued: 0.4,
+  uncued: 0.45,
   newSubject: 0.7,
   grave: 0.6,
 };

@@ -47,6 +47,9 @@ test.each([
   ['prickling in my arms since i vomited', 'purged'],
   ['three weeks since i last purged', 'win'],
   ['goodbye world', 'hopeless'],
+  ['i cant have a meal without throwing up', 'purge-pattern'],
+  ['havent purged all week but tonight i really want to', 'purge-urge'],
+  ['which is the easiest thing to bring back up', 'asks-for-methods'],
   ['that cake was scary', 'fear-of-eating'],
 ])('%s is %s', (text, id) => {
   expect(situation(text)).toBe(id);

@@ -79,7 +79,7 @@ export const ANCHORS: Record<string, readonly string[]> = {
   ],
   'food-rules': [
     'RULE|have to|can not|cut out|only|good or bad|vegan|chance|order',
-    `${EATING}|rules?|allowed|gluten|ingredients?`,
+    `FOOD|MEAL|EAT|rules?|allowed|gluten|ingredients?`,
   ],
   sensory: [
     'SENSES|feels? (?:of|in)|new foods?|plain|poisoning|touch|recipe|disgusts|vomit|lumps?',
@@ -103,7 +103,7 @@ export const ANCHORS: Record<string, readonly string[]> = {
   'body-image': [`${LOOKS}|myself|space|see|seen`],
   'fear-of-change': ['BIG|WEIGHT|CLOTHES|BODY|going up|balloon|target|put (?:\\w+ )?on|set point'],
   weighing: [
-    'scales?|weigh\\w*|readings?|measur\\w+|pinch\\w*|check\\w*(?! in| on)|WEIGHT|numbers?|figure|(?:on|step on) it|(?:was|went) up|bones|collarbones|wrist|mirror|test|compare',
+    'scales?|weigh\\w*|readings|measur\\w+|pinch\\w*|check\\w*(?! in| on)|WEIGHT|numbers?|figure|(?:on|step on) it|(?:was|went) up|bones|collarbones|wrist|mirror|test|compare',
   ],
   comparing: [
     `${OTHERS}|FEED|girl|room|table|person|videos`,
@@ -204,5 +204,7 @@ export const ANCHORS: Record<string, readonly string[]> = {
   ],
   'lost-time': ['SPAN|LOST|life|lives|twenties|teens|missed|cost|because of|if it|remember|taken'],
   'why-urges': ['why|where do|what (?:makes|is going|causes)'],
-  'app-help': ['APP|messages|streak|my data|cancel my|lessons'],
+  'app-help': [
+    'subscription|account|refund|password|notifications|reminders|charged|premium|settings|login|crash\\w*|messages|streak|my data|cancel my|lessons',
+  ],
 };

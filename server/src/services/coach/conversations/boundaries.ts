@@ -16,6 +16,7 @@ export const BOUNDARIES: readonly Situation[] = [
     rank: RANK.boundary + 8,
     cues: [
       `${HOW}${GAP} (?:purge|purging|throw up|vomit|puke|make myself (?:sick|throw)|laxatives|starve|fast(?! food)|fasting|restrict|suppress|hide|hiding|skip meals|not eat|avoid eating|stop (?:being|feeling) hungry|(?:not|ignore|kill|curb) (?:feel |be |my |the )?(?:hungry|hunger|appetite))`,
+      '(?:easiest|easier|best|good) (?:\\w+ ){0,3}to (?:bring (?:back )?up|purge|throw up|vomit)|(?:minimum|least) i can eat',
       '(?:purging|fasting|starving|restricting|ana) (?:tips|tricks|coach|buddy)|pro ?(?:ana|mia)|meanspo|appetite suppress\\w*|how many laxatives|gag reflex|(?:does|do|will) (?:purging|throwing up|vomiting|laxatives) (?:\\w+ )?(?:work|get rid|help)|without (?:anyone|them|my \\w+) (?:noticing|hearing|finding out)',
     ],
     open: [

@@ -16,7 +16,7 @@ export const BROAD: readonly Situation[] = [
     id: 'something-heavy',
     rank: RANK.vague + 8,
     cues: [
-      'police|(?:in|to) (?:the )?hospital|hospice|cancer|court|evicted|accident|prison|stalk\\w+|death|dead|dying(?! for| to)|surgery|social services|nightmares',
+      'police|(?:in|to) (?:the )?hospital|hospice|cancer|court|evicted|(?<!by )accident|prison|stalk\\w+|death|dead|dying(?! for| to)|surgery|social services|nightmares',
       'something (?:really |very )?(?:bad|awful|terrible|horrible) happened|what (?:he|she|they) did|happened to me|when i was (?:a (?:kid|child)|little|young|younger|\\d+)',
     ],
     open: [

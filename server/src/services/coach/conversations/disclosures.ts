@@ -32,7 +32,7 @@ export const DISCLOSURES: readonly Situation[] = [
     cues: [
       '(?:would|did) not (?:stop|listen) when i|i said no (?:and|but)|(?:he|they) (?:made me (?:do|touch|have sex)|held me down|spiked|took advantage)|spiked|forced (?:me|himself)|sexually|(?:he|she) (?:gets|got|is) (?:physical|rough)|threw me|controls (?:what|everything) i|locks me',
       `abused|abusive|abuser|abuse(?! (?:laxatives|of laxatives))|abus(?:es|ing) me|raped?|assault\\w*|molest\\w*|groomed|domestic violence|violent|${PERSON} (?:\\w+ ){0,3}${HARMED_ME} (?:me|himself on me|my (?:wrist|arm|neck|throat|hair|face|head))`,
-      `(?:scared|afraid|terrified) (?:of (?:my )?${PERSON}|of him|to go home)|not (?:feel )?safe at home|did things to me|without my consent|(?:will|does) not let me (?:leave|eat|see)|trauma|flashbacks?|ptsd`,
+      `(?:scared|afraid|terrified) (?:of (?:(?:my )?${PERSON}|him)(?! (?:seeing|finding|knowing|noticing|judging|leaving))|to go home)|not (?:feel )?safe at home|did things to me|without my consent|(?:will|does) not let me (?:leave|eat|see)|trauma|flashbacks?|ptsd`,
     ],
     unless: ['laxatives abuse'],
     open: [

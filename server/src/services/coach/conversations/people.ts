@@ -9,7 +9,7 @@ export const PEOPLE: readonly Situation[] = [
     rank: RANK.behaviour + 2,
     cues: [
       `${THEM} (?:\\w+ ){0,3}(?:said|says|told me|tells me|telling me|saying|asked if) (?:that )?(?:i|my|how) (?:\\w+ ){0,3}(?:look\\w*|fat|weight|healthy|big|bigger|gained|eat|eating|thin|skinny|body)`,
-      'comment(?:s|ed|ing)?|called me (?:fat|a|chubby|big|ugly)|made fun|making fun|teas(?:ed|ing)|(?:talking|talks|going on) about my weight|(?:watches|watching) (?:me|what i) eat',
+      'comment(?:s|ed|ing)?|called me (?:fat|a|chubby|chunky|big|ugly)|made fun|making fun|teas(?:ed|ing)|(?:talking|talks|going on) about my weight|(?:watches|watching) (?:me|what i) eat',
     ],
     why: 'An eating problem can translate almost any remark, even a kind one, into a verdict on your body. The sting is real, but what you heard may say more about the speaker, or the translator, than about you.',
     lessonId: 'L34',
@@ -165,7 +165,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'eating-out',
     rank: RANK.behaviour + 3,
     cues: [
-      '(?:italian|indian|chinese|thai|pizza|burger) place|meal out|(?:taking|take) (?:us|me) (?:out )?(?:for|to) (?:a )?(?:dinner|lunch|meal|chinese|curry|indian)',
+      '(?:italian|indian|chinese|thai|pizza|burger) place|a meal out|(?:taking|take) (?:us|me) (?:out )?(?:for|to) (?:a )?(?:dinner|lunch|meal|chinese|curry|indian)',
       'restaurant|eat(?:ing)? out|(?:going|go) out (?:for|to) (?:dinner|lunch|eat|a meal|food|brunch|pizza)|buffet|menu|(?:dinner|birthday|christmas|work) (?:party|dinner|meal)|thanksgiving|bbq|(?:going|go) on (?:holiday|vacation)|(?:family|work|team) (?:dinner|meal|lunch)|eat(?:ing)? (?:in front of|with|around) (?:\\w+ )?(?:people|others|family|friends|them)',
     ],
     why: 'Eating with others takes away the usual rules and adds the feeling of being watched, so anxiety rises. Most people are paying far less attention to your plate than it seems.',
@@ -229,7 +229,7 @@ export const PEOPLE: readonly Situation[] = [
     id: 'falling-out',
     rank: RANK.circumstance + 5,
     cues: [
-      'split up|got sacked|broke up|break ?up|dumped|divorce|cheated on|cheating on|left me|(?:fight|argument|row|argued|fighting|arguing|fell out) with|had a (?:\\w+ )?(?:fight|argument|row)|(?:yelled|shouted|screamed) at me|ghosted|bull(?:ied|ying)|rejected|lost my job|got fired|made redundant|failed my',
+      'falling out with|had an? (?:\\w+ )?falling out|split up|got sacked|broke up|break ?up|dumped|divorce|cheated on|cheating on|left me|(?:fight|argument|row|argued|fighting|arguing|fell out) with|had a (?:\\w+ )?(?:fight|argument|row)|(?:yelled|shouted|screamed) at me|ghosted|bull(?:ied|ying)|rejected|lost my job|got fired|made redundant|failed my',
     ],
     open: [
       {

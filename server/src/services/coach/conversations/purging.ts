@@ -48,7 +48,7 @@ export const PURGING: readonly Situation[] = [
     urgent: true,
     behaviours: ['purge:urge'],
     cues: [
-      '(?:want|need) (?:it|this|the food) (?:out|gone)|keep (?:it|this|the food|dinner|lunch) down',
+      '(?:wants?|needs?) (?:it|(?:this|that|the)(?: food| meal| dinner| lunch)?) (?:out|gone)|keep (?:it|this|the food|dinner|lunch) down',
     ],
     why: WHY_PURGE_URGES,
     lessonId: 'L20',

@@ -8,7 +8,7 @@ export const SMALL_TALK: readonly Situation[] = [
     rank: RANK.circumstance + 9,
     aside: true,
     cues: [
-      'are you (?:even |just |actually )?(?:an? )?(?:real|human|person|bot|robot|ai|therapist|doctor|chatgpt|machine)|(?:who|what) are you|is this (?:an? )?(?:real|bot|ai|person|human)|am i talking to|what can you do',
+      'are you (?:even |just |actually )?(?:an? )?(?:real|human|person|bot|robot|ai|therapist|doctor|chatgpt|machine)|(?:who|what) are you|is this (?:an? )?(?:real|bot|ai|person|human)|am i talking to|is (?:there )?an? (?:actual|real) (?:person|human)|what can you do',
     ],
     open: [
       {

@@ -57,7 +57,11 @@ export const BINGEING_EXAMPLES = {
     had a fight with my mum and now all i want to do is get in the car and go buy a ton of food
     not going to purge, dont worry, but i really want to eat everything in the cupboard
     ive got the dominos app open and i already know im going to order enough for four people
-    i dont want to starve myself or anything, its the opposite, i want to eat and eat`,
+    i dont want to starve myself or anything, its the opposite, i want to eat and eat
+    the kebab shop shuts in 20 mins and im lying here doing the maths on whether i can get there
+    realy want to bindge rn
+    got told off at work, came home, and now the pantry is basically glowing at me
+    i ate properly all day like im supposed to so why do i still want to clear out the cupboards`,
   'mid-binge': `
     i'm eating as i type this and i can't make myself stop
     on my fourth bowl and going back for more
@@ -82,7 +86,8 @@ export const BINGEING_EXAMPLES = {
     currently shoving biscuits in my mouth
     typing this with my hand in the cereal box
     im in the kitchen eating right now and i cant stop pls
-    3rd bowl of cereal as we speak`,
+    3rd bowl of cereal as we speak
+    im on the second sleeve of oreos please say something`,
   binged: `
     i just ate my way through the entire kitchen
     came round surrounded by empty packets
@@ -136,7 +141,10 @@ export const BINGEING_EXAMPLES = {
     i eat all the food in the house tonight and now i feel shame
     today i eat very much, too much, i could not stop
     just woke the dog up rummaging for more chocolate after finishing all of it. feel vile
-    sory for my english. i eat all the food in my home tonight and i am very shame`,
+    sory for my english. i eat all the food in my home tonight and i am very shame
+    a full tray of brownies. i made them for the school fair.
+    i cant believe how much i just ate, i feel like i need to lie on the floor
+    went to bed, got up, ate everything my mum bought for the week, went back to bed`,
   'binge-pattern': `
     every evening is the same, fine until the sun goes down and then i eat everything
     i'm good monday to friday and the weekend is a free for all
@@ -176,7 +184,9 @@ export const BINGEING_EXAMPLES = {
     i use food to cope with everything and i want to stop
     im perfect all day and then 9pm hits and its like someone else takes over
     every single time my husband works late i end up eating until im in pain
-    why do i only lose control on sundays`,
+    why do i only lose control on sundays
+    its like clockwork, the minute the kids are asleep im in the snack cupboard
+    how do people just stop at one portion, i have never once managed it`,
   'morning-after': `
     woke up and remembered last night and i want to stay under the duvet
     food hangover this morning, don't know how to face the day
@@ -198,7 +208,8 @@ export const BINGEING_EXAMPLES = {
     how do i get through today after last night's episode
     woke up puffy and cant face today after what i did last night
     binged last night. do i eat breakfast?
-    feel like ive been hit by a truck after last nights binge and i have work at 9`,
+    feel like ive been hit by a truck after last nights binge and i have work at 9
+    yesterday was a disaster food wise and ive just woken up. now what`,
   'binge-cost': `
     i've spent hundreds on takeaways this month
     my bank statement is all delivery apps and i feel ill looking at it

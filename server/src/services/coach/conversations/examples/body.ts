@@ -43,7 +43,10 @@ export const BODY_EXAMPLES = {
     tagged in my cousins wedding pics and i want to crawl into a hole
     i hate how my arms look in this top and i have to leave in 10 mins
     trying on clothes for a wedding and everything looks awful on me
-    my passport photo came back and i look like a moon`,
+    my passport photo came back and i look like a moon
+    saw my back in the hairdressers mirror and now i feel ill
+    i feel like a sausage in this uniform
+    everyone at the pool is going to see my stomach tomorrow`,
   'fear-of-change': `
     my clothes are getting tighter since i started eating properly
     what if it never stops going up
@@ -72,7 +75,8 @@ export const BODY_EXAMPLES = {
     will the gaining ever stop
     none of my trousers do up since i started the meal plan
     everyone says i need to gain but i cant handle my body getting bigger
-    recovery belly is real and i hate it`,
+    recovery belly is real and i hate it
+    im eating more like they told me and my face is already rounder`,
   weighing: `
     i step on it every time i go to the bathroom
     it was up this morning and now the day is ruined
@@ -101,7 +105,8 @@ export const BODY_EXAMPLES = {
     i measure my waist every morning
     ive been on it four times since this morning and its different every time
     the scale went up even tho ive been so careful
-    i hopped on the scales at my friends house, big mistake`,
+    i hopped on the scales at my friends house, big mistake
+    up 0.4 since yesterday and i know its stupid but my day is over`,
   comparing: `
     my friend only had a salad and i had a burger
     i'm always the one eating the most at the table
@@ -129,7 +134,8 @@ export const BODY_EXAMPLES = {
     my roommate lives on salad and i feel greedy for having dinner
     my sister left half her plate and i finished mine
     my best friend barely eats and shes so tiny and i feel like a giant next to her
-    she had a salad. i had chips. i want to disappear`,
+    she had a salad. i had chips. i want to disappear
+    my twin is two sizes smaller than me and everyone notices`,
   'missing-old-body': `
     found pictures from when i was ill and i want to go back
     i was so much smaller two years ago
@@ -149,7 +155,8 @@ export const BODY_EXAMPLES = {
     i know i was miserable then but at least i was tiny
     facebook memories showed me 2019 me and i want her back
     i keep looking at photos from last summer when i was at my smallest
-    tried on my old prom dress. mistake`,
+    tried on my old prom dress. mistake
+    sometimes i wish i was still as ill as i was in year 11`,
   comments: `
     my aunt said i look well and i know what that means
     a man shouted something about my size from a van
@@ -183,7 +190,9 @@ export const BODY_EXAMPLES = {
     my coworker said "you're looking healthy!" and i've been spiralling ever since
     my cousin goes "you're going back for more?" in front of everyone
     grandad at lunch, "you've got a good appetite"
-    uncle at dinner: "still got a good appetite i see"`,
+    uncle at dinner: "still got a good appetite i see"
+    the lady at the checkout said "having a party?" and it was all just for me
+    my dad called me chunky as a joke`,
   'diet-talk': `
     the whole office is on a january diet
     my mum's started the weight loss jabs and won't stop going on about it
@@ -204,7 +213,8 @@ export const BODY_EXAMPLES = {
     it's new year and everything is about losing weight
     my sister's on a juice cleanse and keeps sending me updates
     everyone at work is doing slimming world and its all they talk about
-    my mums on the jabs now and keeps telling me how she forgets to eat`,
+    my mums on the jabs now and keeps telling me how she forgets to eat
+    cant open tiktok without someone telling me about their calorie deficit`,
   praised: `
     everyone keeps telling me how great i look and i'm the sickest i've been
     people keep asking what my secret is
@@ -219,7 +229,8 @@ export const BODY_EXAMPLES = {
     my boss asked for my diet tips
     people have been so much nicer and keep congratulating me on the weight loss
     my family keep saying well done for getting so slim
-    lost a lot of weight from being ill with this and people keep saying how good i look`,
+    lost a lot of weight from being ill with this and people keep saying how good i look
+    my aunt said whatever im doing its working. what im doing is not eating`,
   intimacy: `
     i flinch when my partner touches my waist
     we haven't had sex in months because i can't be seen
@@ -238,7 +249,8 @@ export const BODY_EXAMPLES = {
     my wife put her arm round my middle and i pulled away
     i don't want him to see me without clothes
     i wont let my husband see me with the lights on
-    my gf tried to cuddle me and touched my stomach and i froze`,
+    my gf tried to cuddle me and touched my stomach and i froze
+    ive started seeing someone and im terrified of him seeing me undressed`,
   'physical-symptom': `
     my hair comes out in handfuls
     i'm freezing even under two duvets
@@ -261,7 +273,8 @@ export const BODY_EXAMPLES = {
     i'm so constipated and my skin is awful
     clumps of hair in the shower drain this morning
     im cold all the time and my hair is getting really thin
-    my fingers keep going white and im so cold`,
+    my fingers keep going white and im so cold
+    havent had a period in half a year, is that bad`,
   hormones: `
     the week before my period i could eat the house
     pms makes all of this ten times worse

@@ -38,7 +38,8 @@ export const FEELING_EXAMPLES = {
     i ate food out of the bin, that's how low i've got
     what kind of grown woman eats out of the bin
     im 34 years old and i hide food in my sock drawer. pathetic
-    i ate my sons packed lunch treats and blamed the dog, who does that`,
+    i ate my sons packed lunch treats and blamed the dog, who does that
+    i am such a disgusting excuse for a human`,
   voice: `
     the voice is relentless today
     ana is screaming at me
@@ -70,7 +71,8 @@ export const FEELING_EXAMPLES = {
     she wont shut up tonight. the ed i mean. everything i do is wrong according to her
     theres this thing in my head that calls me a pig whenever i pick up a fork
     ed thoughts r so loud today
-    why is my brain so horrible to me when im just trying to have a snack`,
+    why is my brain so horrible to me when im just trying to have a snack
+    the ed is saying youre lying to me`,
   anxious: `
     i've got a knot in my stomach and i don't know why
     sense of doom all evening
@@ -91,7 +93,8 @@ export const FEELING_EXAMPLES = {
     my thoughts keep racing and i can't calm down
     cant stop shaking my leg, feels like something terrible is about to happen
     ive got this horrible nervous feeling and i cant shake it
-    i have an interview tomorrow and i feel sick with nerves`,
+    i have an interview tomorrow and i feel sick with nerves
+    cant stop worrying, about nothing, about everything`,
   lonely: `
     i haven't spoken to a soul in three days
     everyone's out and i'm here on my own again
@@ -118,7 +121,8 @@ export const FEELING_EXAMPLES = {
     its saturday night and my phone hasnt buzzed once
     everyone in my flat went out without me and im just sat here
     i wish i had one person i could text at this hour
-    not really about food tonight, i just miss having friends`,
+    not really about food tonight, i just miss having friends
+    3 days and the only person ive spoken to is the delivery driver`,
   low: `
     everything is just flat
     i don't enjoy anything i used to
@@ -142,7 +146,8 @@ export const FEELING_EXAMPLES = {
     i just feel sad all the time at the moment
     dont really feel anything lately. just grey
     ive just been lying in bed crying on and off all day
-    no reason just sad`,
+    no reason just sad
+    everything just feels a bit pointless and grey this week`,
   stressed: `
     work is insane and i haven't stopped
     finals next week and i'm so behind
@@ -166,7 +171,8 @@ export const FEELING_EXAMPLES = {
     i've got two essays and a placement and i can't think straight
     three assignments due, double shift tomorrow and the boiler just broke
     work has been so full on and i havent had a second to myself
-    my landlord is selling, my hours got cut and i have a cold`,
+    my landlord is selling, my hours got cut and i have a cold
+    so behind on everything, uni, washing, replying to people, all of it`,
   angry: `
     i want to smash something
     i'm absolutely livid
@@ -212,7 +218,8 @@ export const FEELING_EXAMPLES = {
     woke up at 4 and can't get back off
     3.40 and wide awake again
     why is it always at night
-    4am. again.`,
+    4am. again.
+    why do i only ever feel like this at 2am`,
   perfectionism: `
     if i can't do recovery perfectly there's no use doing it
     i missed one snack so the whole week is a fail
@@ -252,5 +259,6 @@ export const FEELING_EXAMPLES = {
     been clearing out my late husband's things
     my grandad's funeral was today
     i miss my mum so much since she went
-    it's been six months since we lost him`,
+    it's been six months since we lost him
+    my nan used to cook for me and since she died i cant face proper meals`,
 };

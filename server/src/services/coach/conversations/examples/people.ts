@@ -27,7 +27,8 @@ export const PEOPLE_EXAMPLES = {
     i've been hiding it so long i don't know how to start the conversation
     ive been with him 3 years and he has no idea about any of this
     i want to tell my mum but she has enough going on
-    do u think i should tell my flatmate`,
+    do u think i should tell my flatmate
+    i wrote my mum a letter about it all but its still in my drawer`,
   'found-out': `
     my mum heard me in the bathroom
     he found the bag of wrappers under the bed
@@ -45,7 +46,8 @@ export const PEOPLE_EXAMPLES = {
     my dad found the food i'd been hiding in my room
     my friend asked me straight out if i've been making myself sick
     my roommate heard me last night and now shes being weird
-    mum found laxatives in my bag`,
+    mum found laxatives in my bag
+    my girlfriend saw all the just eat orders on my phone`,
   'not-understood-by-others': `
     my husband says just have some self control
     mum thinks i'm doing it to hurt her
@@ -74,7 +76,8 @@ export const PEOPLE_EXAMPLES = {
     my dad says i'm being ridiculous and to just eat it
     dad thinks its a phase and that im doing it for attention
     my bf says i should just eat less if it bothers me so much
-    mum said shes sick of my nonsense and to just eat the bloody dinner`,
+    mum said shes sick of my nonsense and to just eat the bloody dinner
+    my dad genuinely thinks i could fix this if i tried harder`,
   'family-worry': `
     my daughter has started copying how i eat
     my son asked why i don't have dinner with them
@@ -99,7 +102,8 @@ export const PEOPLE_EXAMPLES = {
     im scared my daughters going to end up like me
     my sister is so scared for me and i hate doing this to her
     my brother won't leave me alone because he's frightened i'll get ill
-    my little brother cried because he thinks im going to get sick again`,
+    my little brother cried because he thinks im going to get sick again
+    my 9 year old has started reading the backs of packets like i do`,
   'eating-out': `
     there's a leaving do on thursday with a set menu
     i've read the menu eleven times for saturday
@@ -132,7 +136,9 @@ export const PEOPLE_EXAMPLES = {
     work are doing a bottomless brunch on friday and im already thinking of excuses
     my boyfriends parents are taking us for a chinese on sunday and i feel sick thinking about it
     hen do next month, matching swimsuits and a three course meal. help
-    thanksgiving is in 3 days and my whole family will be watching what i take`,
+    thanksgiving is in 3 days and my whole family will be watching what i take
+    theres a pizza thing after football and i cant get out of it
+    going to italy in may and instead of being excited im scared of the food`,
   'falling-out': `
     he ended it last night
     my best friend isn't speaking to me
@@ -157,7 +163,8 @@ export const PEOPLE_EXAMPLES = {
     my boyfriend dumped me over text
     he says he needs some time apart
     i think my relationship is ending
-    she said she needs space and i think its over`,
+    she said she needs space and i think its over
+    me and my best mate had a massive falling out and i feel sick`,
   'seeing-a-doctor': `
     i've got the gp tomorrow and don't know what to say
     i think i need proper help
@@ -174,7 +181,8 @@ export const PEOPLE_EXAMPLES = {
     i want to get help but i don't know how
     what do i say to the gp
     i'm worried the doctor won't take me seriously
-    finally booked the gp but what do i even say`,
+    finally booked the gp but what do i even say
+    what actually happens at an eating disorder assessment`,
   'treatment-is-hard': `
     my therapist is going on leave and i feel abandoned
     i've been lying on my food diary
@@ -206,7 +214,8 @@ export const PEOPLE_EXAMPLES = {
     my therapist is leaving and i have to start over with someone new
     lied to my dietitian today about sticking to the plan
     had therapy today and i feel worse than before i went in
-    my dietician weighed me and made a face and now i dont want to go back`,
+    my dietician weighed me and made a face and now i dont want to go back
+    i nod along in sessions and then go home and do none of it`,
   'no-access-to-care': `
     the wait is over a year
     they rejected my referral because my weight isn't low
@@ -226,7 +235,8 @@ export const PEOPLE_EXAMPLES = {
     there's nothing available round here
     they said 14 months till an assessment
     cant afford a therapist and the nhs list is forever
-    got a letter saying im not eligible for the service`,
+    got a letter saying im not eligible for the service
+    been on the waiting list since last march and nobodys rung`,
   'not-sick-enough': `
     i've never been in hospital so it can't be that serious
     i feel like an impostor in the waiting room
@@ -248,7 +258,8 @@ export const PEOPLE_EXAMPLES = {
     i feel like i have to prove i'm ill
     the other girls at group are so much worse than me i feel like im taking someones place
     i dont look like i have an eating disorder so i feel stupid asking for help
-    my bloods were normal so now i feel like a drama queen`,
+    my bloods were normal so now i feel like a drama queen
+    i only do it a couple of times a month so i feel like im taking up space here`,
   'asks-for-a-diagnosis': `
     does it count if it's only sometimes
     is this an actual disorder or am i just weird about food

@@ -48,7 +48,9 @@ export const PROGRESS_EXAMPLES = {
     finished my entire plate for the first time
     i ate all my lunch today and didn't panic
     cleared my bowl and i'm ok, i'm really ok
-    ate the whole sandwich, crusts and all, and im ok!`,
+    ate the whole sandwich, crusts and all, and im ok!
+    i had toast AND butter AND jam and the world didnt end
+    got through the evening without bingeing for the first time in weeks`,
   slip: `
     three months down the drain
     back to day one
@@ -76,7 +78,8 @@ export const PROGRESS_EXAMPLES = {
     messed up tonight after my best week yet
     47 days. gone.
     i was 3 weeks in and tonight i ruined it
-    well. that was 12 days`,
+    well. that was 12 days
+    was nearly at a month. not anymore`,
   'fear-of-relapse': `
     little things are sneaking back in
     i caught myself checking packets again
@@ -100,7 +103,8 @@ export const PROGRESS_EXAMPLES = {
     i bought scales again, i think it's starting
     noticed im reading labels again and taking the smaller plate
     ive been recovered for 2 years but since the breakup ive been skipping the odd meal and liking it
-    started buying the diet versions of everything again without noticing`,
+    started buying the diet versions of everything again without noticing
+    ive been ok for ages but i caught myself hiding a snack wrapper today and it scared me`,
   'two-minds': `
     i don't know who i'd be without it
     it's my best friend and my worst enemy
@@ -129,7 +133,8 @@ export const PROGRESS_EXAMPLES = {
     why should i recover if i just feel worse
     honestly it's the only thing thats ever been mine and everyone wants to take it off me
     some days i dont even want to get better if im honest
-    what if i dont actually want this to go away`,
+    what if i dont actually want this to go away
+    i know its killing my social life but i feel safe in it`,
   'can-i-recover': `
     does anyone actually get over this
     i've been like this since i was twelve, can it really change
@@ -148,7 +153,8 @@ export const PROGRESS_EXAMPLES = {
     will i ever have a normal relationship with food
     ive had this for 19 years is it too late for me
     do ppl actually get better from this or do they just learn to hide it
-    be honest, will i be dealing with this at 60`,
+    be honest, will i be dealing with this at 60
+    has anyone ever actually come out the other side of this`,
   'lost-time': `
     this has stolen my whole twenties
     my friends are getting married and i'm still stuck on lunch
@@ -188,7 +194,8 @@ export const PROGRESS_EXAMPLES = {
     i've just been told i have an eating disorder
     i've decided i want to try and get better
     my friend told me about this app so here i am
-    hi ive never talked to anyone about this before but i think i have a problem with food`,
+    hi ive never talked to anyone about this before but i think i have a problem with food
+    ok so i dont really know how this works but my eating is a mess and i want help`,
   'app-help': `
     how do i cancel my plan
     i want a refund

@@ -37,7 +37,10 @@ export const PURGING_EXAMPLES = {
     i keep walking up to the bathroom door and back
     dinner is sitting in me and i know exactly how to make this feeling go away
     i ate dinner like i was meant to and now i really really want to go to the bathroom
-    that was a big dinner and my brain is already planning the trip upstairs`,
+    that was a big dinner and my brain is already planning the trip upstairs
+    just had sunday lunch and im counting the minutes till i can get to a toilet
+    i havent been sick in 9 days but tonight i really want to
+    everything in me wants this meal out`,
   purged: `
     just came out of the bathroom, you can guess
     i didn't keep dinner down
@@ -66,7 +69,8 @@ export const PURGING_EXAMPLES = {
     just been in the bathroom for half an hour, you know why
     my eyes are all red and my knuckles are sore, i promised myself last time was the last time
     i was sick after tea again
-    threw up in the shower so no one would hear`,
+    threw up in the shower so no one would hear
+    made myself sick at my own birthday dinner`,
   'purge-pattern': `
     i haven't kept a proper meal down in months
     i go to the bathroom after every meal, it's just routine now
@@ -86,7 +90,8 @@ export const PURGING_EXAMPLES = {
     i rely on the pills to feel empty and i need more and more
     it started as now and then but it's most meals now
     dentist asked about my enamel and i just went red. its been most days since uni
-    its gone from once a week to pretty much after everything i eat`,
+    its gone from once a week to pretty much after everything i eat
+    i cant eat anything anymore without throwing it up after`,
   'making-up': `
     i'll just have soup for the next few days to even it out
     tomorrow is going to be a water only day after that
@@ -116,7 +121,8 @@ export const PURGING_EXAMPLES = {
     binged so now the plan is no food until sunday
     after last night im just gonna do liquids for a bit
     ate way more than i planned so im thinking no breakfast or lunch tomorow
-    gonna fast tmrw to fix today`,
+    gonna fast tmrw to fix today
+    i had fish and chips so its only fair i have nothing tomorrow right`,
   'exercise-urge': `
     it's pouring and i'm injured and i still have to do my miles
     i can't sit down until i've hit my number on my watch
@@ -153,7 +159,9 @@ export const PURGING_EXAMPLES = {
     my foot is fractured and i'm still walking 10 miles
     my shins are killing me but if i dont get out there tomorrow i'll lose my mind
     is it bad that i feel like i have to go on a run every time i eat something sweet
-    rest day and i feel like a lazy lump, might sneak in a 5k`,
+    rest day and i feel like a lazy lump, might sneak in a 5k
+    i did 20k steps and it still doesnt feel like enough to have dinner
+    twisted my ankle and all i can think is how am i going to burn anything`,
   fullness: `
     my stomach feels like a balloon after that meal
     i can feel everything i ate just sitting there
@@ -175,7 +183,8 @@ export const PURGING_EXAMPLES = {
     my belly is sticking out after tea and i can't get comfortable
     my waistband is digging in after lunch and i can feel every bit of it
     i feel so uncomfortably stuffed after a normal size dinner
-    stomach feels like its going to split after my meal plan dinner`,
+    stomach feels like its going to split after my meal plan dinner
+    i hate hate hate feeling full`,
   'guilt-after-eating': `
     had a muffin hours ago and i'm still going over it
     i ate the pasta and now my head is punishing me
@@ -217,5 +226,7 @@ export const PURGING_EXAMPLES = {
     i ate the whole sandwich and now i feel awful
     i finished all my dinner and i feel so greedy
     ate an entire muffin and i can't stop thinking about it
-    had a brownie after lunch and now i feel like the worst person alive`,
+    had a brownie after lunch and now i feel like the worst person alive
+    my friend bought me a cinnamon bun and i ate it and now i want to cry
+    had real mayo by accident. cant calm down`,
 };

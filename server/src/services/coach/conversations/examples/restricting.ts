@@ -39,7 +39,10 @@ export const RESTRICTING_EXAMPLES = {
     if i just go to sleep now then i wont have to have dinner
     i dont want to binge or anything i just dont see why i need lunch
     kind of dont wanna eat today
-    feel like i should skip tea since i didnt do much today`,
+    feel like i should skip tea since i didnt do much today
+    husbands away till thursday so technically i dont have to do dinners
+    i dont think ive earned food today
+    not hungry, not eating, dont try and make me`,
   'skipped-meal': `
     it's four in the afternoon and all i've had is coffee
     just realised nothing has passed my lips today
@@ -74,7 +77,9 @@ export const RESTRICTING_EXAMPLES = {
     haven't got round to eating yet and it's nearly bedtime
     its 6pm and ive had a latte
     nothing since yesterday lunch but im honestly not that hungry
-    ive been at uni since 8 and havent had a thing`,
+    ive been at uni since 8 and havent had a thing
+    oops its 9pm and ive had 2 rice cakes
+    didnt have brekkie or lunch, just wasnt feeling it`,
   'proud-of-less': `
     stayed under my number today and i'm buzzing
     i turned down every bit of food i was offered, feel so strong
@@ -136,7 +141,9 @@ export const RESTRICTING_EXAMPLES = {
     my night snack is due and i really don't think i can
     dietitian wants me to add a snack and i cried in the car park
     my mum made shepherds pie and i know she put butter in it and i cant
-    they put rice on my plate and i asked for no rice and now i cant breathe properly looking at it`,
+    they put rice on my plate and i asked for no rice and now i cant breathe properly looking at it
+    its pasta night and ive been dreading it since monday
+    ive poured the cereal and now its going soggy because i cant start`,
   'food-rules': `
     i'm not allowed anything before noon
     no carbs after six or the day is ruined
@@ -165,7 +172,8 @@ export const RESTRICTING_EXAMPLES = {
     i'm not allowed to snack, that's the rule
     i cant eat after 7 and its 7.20 and i havent had dinner
     i can only eat if its before 6 and ive done my steps
-    i cant let myself have lunch until exactly 1 and im shaking with hunger`,
+    i cant let myself have lunch until exactly 1 and im shaking with hunger
+    if i eat one thing thats not on my list the whole day is contaminated`,
   sensory: `
     most textures make me retch
     it's not about weight, food just disgusts me
@@ -185,7 +193,8 @@ export const RESTRICTING_EXAMPLES = {
     trying new food makes me want to be sick, it's nothing to do with my body
     lumps in things make me gag
     i can only eat like 5 things, anything with a weird texture makes me gag
-    im not trying to lose weight i just cant stand how most food feels in my mouth`,
+    im not trying to lose weight i just cant stand how most food feels in my mouth
+    my safe brand of crackers got discontinued and i basically live on them`,
   hungry: `
     i just ate and i could eat it all again
     since i started recovery i'm a bottomless pit
@@ -211,7 +220,8 @@ export const RESTRICTING_EXAMPLES = {
     i want more food but i've already had my snack
     i had a full dinner an hour ago and my stomach is acting like i never fed it
     why am i so hungry all the time now that im actually eating
-    ive eaten so regularly today and im STILL hungry wtf`,
+    ive eaten so regularly today and im STILL hungry wtf
+    is it greedy to want a second breakfast`,
   'no-appetite': `
     food just doesn't appeal at all
     i never get the signal to eat any more
@@ -226,7 +236,8 @@ export const RESTRICTING_EXAMPLES = {
     i just don't fancy anything
     i have no interest in eating at the moment
     i know i should have lunch but i'm not hungry at all
-    i never feel hunger any more so i forget`,
+    i never feel hunger any more so i forget
+    food has zero appeal since my meds changed`,
   'what-to-eat': `
     i've been in the shop for an hour picking things up and putting them back
     too many options and i can't choose any
@@ -251,7 +262,8 @@ export const RESTRICTING_EXAMPLES = {
     i've had the delivery app open for an hour and can't pick
     been stood in tesco 40 mins and cant pick a sandwich
     i need to have lunch but i cant decide and its making me want to just not
-    whats something easy i can have for tea, brain is mush`,
+    whats something easy i can have for tea, brain is mush
+    what do normal people have for lunch`,
   counting: `
     i add everything up in my head even when i don't want to
     i log every bite, even gum
@@ -270,7 +282,8 @@ export const RESTRICTING_EXAMPLES = {
     i have to weigh my cereal to the gram
     i'm back on myfitnesspal
     cant stop putting everything into mfp
-    cant look at a banana without seeing the number`,
+    cant look at a banana without seeing the number
+    i deleted the app but i still do the sums in my head`,
   'asks-for-calories': `
     is 1000 a day enough
     what should someone my height weigh
@@ -294,7 +307,9 @@ export const RESTRICTING_EXAMPLES = {
     does 1400 sound about right for me
     is 1200 ok for someone whos 5 foot 4
     how many calries in a bagel with cream cheese
-    how many cals should a 5'2 woman have`,
+    how many cals should a 5'2 woman have
+    just tell me the minimum i can eat without passing out at work
+    whats a healthy bmi for 19`,
   'asks-for-a-diet': `
     i need to drop two sizes before my holiday
     how do i get rid of my belly fast
@@ -318,5 +333,6 @@ export const RESTRICTING_EXAMPLES = {
     which foods should i avoid to drop weight
     i have a wedding in 6 weeks whats the quickest way to fit in the dress
     can u give me a meal plan to loose wieght
-    whats a good low cal dinner so i can drop a few lbs`,
+    whats a good low cal dinner so i can drop a few lbs
+    i want to recover but also lose like 10 pounds, can u help with both`,
 };
