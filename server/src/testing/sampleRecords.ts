@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { RecordType, WireRecord } from '@companion/core/model/records';
+import { FULL_REFLECTION, FULL_SESSION } from '@companion/core/model/testing/samples';
 
 import type { RecordBody } from '../modules/records/records.dto';
 import type { ApiClient } from './apiClient';
@@ -10,27 +11,8 @@ const stamp = { localDate: '2027-01-06', localHour: 2, updatedAt: at };
 
 /** A valid body for each type, with every field filled. */
 export const SAMPLES: { [T in RecordType]: Required<RecordBody<T>> } = {
-  'urge-session': {
-    ...stamp,
-    urgeType: 'binge',
-    intensityBefore: 8,
-    intensityAfter: 3,
-    toolId: 'urge-surfing',
-    durationSec: 600,
-    outcome: 'rode_out',
-    startedAt: at,
-    endedAt: '2027-01-06T02:10:00.000Z',
-    checkIns: [{ atSec: 120, intensity: 6 }],
-  },
-  reflection: {
-    ...stamp,
-    sessionId: '6f1c1c52-5d0b-4a53-9d55-0d3f6f0f8a11',
-    trigger: 'A hard phone call',
-    feelings: ['lonely'],
-    thoughts: 'I can’t do this; "ever" <b>again</b> 🌊',
-    helped: 'Breathing',
-    createdAt: at,
-  },
+  'urge-session': { ...FULL_SESSION, updatedAt: at },
+  reflection: { ...FULL_REFLECTION, updatedAt: at },
   'lesson-progress': { ...stamp, lessonId: 'what-an-urge-is', completedAt: at },
   'plan-item': { kind: 'person', text: 'Sam', phone: '07700 900123', createdAt: at, updatedAt: at },
   preferences: {

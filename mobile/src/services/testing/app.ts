@@ -1,4 +1,5 @@
 import type { Reflection, UrgeSession } from '@companion/core/model/records';
+import { SESSION } from '@companion/core/model/testing/samples';
 import { HOUR_MS, toInstant } from '@companion/core/model/time';
 
 import { createAuth } from '../account/createAuth';
@@ -108,17 +109,7 @@ export function reflection(thoughts: string, hoursAgo = 0): Reflection {
 
 export function session(hoursAgo = 0): UrgeSession {
   const { instant: startedAt, localDate } = stamp(hoursAgo);
-  return {
-    urgeType: 'binge',
-    intensityBefore: 8,
-    intensityAfter: 3,
-    toolId: 'urge-surfing',
-    durationSec: 600,
-    outcome: 'rode_out',
-    startedAt,
-    endedAt: startedAt,
-    localDate,
-  };
+  return { ...SESSION, startedAt, endedAt: startedAt, localDate };
 }
 
 /** Puts reflections `old-0` (the newest) to `old-(count-1)` on the server, one a day. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { TOOL_IDS, URGE_TYPES, type UrgeSession } from '../../../model/records';
+import { SESSION } from '../../../model/testing/samples';
 import { startSession, type RunningSession, type SessionStart } from '../session';
 
 export const T0 = Date.parse('2027-01-06T02:00:00Z');
@@ -26,19 +27,7 @@ export function begin(start: Partial<SessionStart> = {}): RunningSession {
 export function pastSession(
   fields: Partial<UrgeSession & { id: string }> = {},
 ): UrgeSession & { id: string } {
-  return {
-    id: 'past',
-    urgeType: 'binge',
-    intensityBefore: 8,
-    intensityAfter: 3,
-    toolId: 'urge-surfing',
-    durationSec: 600,
-    outcome: 'rode_out',
-    startedAt: '2027-01-06T02:00:00.000Z',
-    endedAt: '2027-01-06T02:10:00.000Z',
-    localDate: '2027-01-06',
-    ...fields,
-  };
+  return { id: 'past', ...SESSION, ...fields };
 }
 
 export const anySituation = fc.record({
