@@ -1,5 +1,6 @@
+/** Also shown beside a flagged post, which a moderator may read much later. */
 export const NOBODY_IS_WATCHING =
-  'Nobody is watching this chat or anything you write here, and this app cannot send help.';
+  'Nobody is watching this app for emergencies, and it cannot send help. Please don’t wait for a reply here.';
 
 export const ANYWHERE_EMERGENCY =
   'If you are in danger or feel physically unwell, call your local emergency number or go to the nearest emergency department now.';
