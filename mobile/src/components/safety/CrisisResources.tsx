@@ -52,13 +52,12 @@ export function CrisisResources({ kind }: { kind?: RiskKind }): ReactElement {
         );
       })}
       <Later>
-        {' '}
         <DirectoryLink />
         {!kind && <Text tone="muted">{NOBODY_IS_WATCHING}</Text>}
         {WARNING_SIGNS.map((list) => (
           <WarningSigns key={list.title} list={list} />
         ))}
-      </Later>{' '}
+      </Later>
     </>
   );
 }
