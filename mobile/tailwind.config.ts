@@ -3,7 +3,7 @@ import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
 import { DARK, LIGHT, type Theme } from './src/design-system/colourRoles';
-import { RADII } from './src/design-system/shape';
+import { RADII, TIGHT_WIDTH } from './src/design-system/shape';
 import { FONTS } from './src/design-system/type';
 
 const kebab = (role: string): string =>
@@ -33,6 +33,7 @@ export default {
     },
     spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },
     extend: {
+      screens: { narrow: { max: '359px' }, tight: { raw: `(max-width: ${TIGHT_WIDTH / 16}rem)` } },
       fontFamily: { body: [FONTS.body], sketch: [FONTS.sketch] },
       borderRadius: Object.fromEntries(
         Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]),

@@ -9,8 +9,10 @@ import { Button } from '@/components/ui/Button';
 import { AppProviders } from '@/context/AppProviders';
 import { useLaunch } from '@/hooks/account/useLaunch';
 import { useStackOptions } from '@/hooks/ui/useStackOptions';
+import { followBrowser } from '@/lib/followBrowser';
 
 void SplashScreen.preventAutoHideAsync();
+followBrowser();
 
 export default function RootLayout(): ReactElement | null {
   const state = useLaunch();

@@ -16,7 +16,7 @@ export default function SignInRoute(): ReactElement {
   if (sentTo === null) {
     return (
       <SignInFrame title="Sign in" onBack={goBack}>
-        <Card>
+        <Card className="bg-sheet">
           <Field
             key="email"
             label="Email address"
@@ -38,7 +38,7 @@ export default function SignInRoute(): ReactElement {
   }
   return (
     <SignInFrame title="Your code" onBack={startOver}>
-      <Card>
+      <Card className="bg-sheet">
         <Field
           key="code"
           label="Sign-in code"

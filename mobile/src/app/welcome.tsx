@@ -14,7 +14,7 @@ export default function WelcomeRoute(): ReactElement {
   const state = useAuthState();
   return (
     <SignInFrame title="Companion">
-      <Card>
+      <Card className="bg-sheet">
         <Text variant="heading">Help through the hard moments with food, at any hour.</Text>
         <Text tone="muted">
           Ride out an urge, make sense of it afterwards, and learn why it came. No diagnosis needed,

@@ -8,3 +8,6 @@ export const PHONE_WIDTH = 480;
 export const TAB_BAR_ROOM = 72;
 
 export const CARD_SHADOW = '0px 2px 10px rgba(1, 22, 35, 0.06)';
+
+/** The screen's width over the text's scale, at or under which a line holds only a few words. */
+export const TIGHT_WIDTH = 240;

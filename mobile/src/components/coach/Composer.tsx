@@ -16,6 +16,8 @@ import { classNames } from '@/lib/classNames';
 
 /** A browser's field does not grow by itself, so it is given more room past about one line. */
 const ONE_LINE = 28;
+/** The lines around the field leave the room to the thread, which may hold the crisis card. */
+const CAPPED = 'tight:text-[19px] tight:leading-[24px]';
 
 /** Loads the risk model while the keyboard rises, so that Send does not wait for it. */
 function prepareScreening(): void {
@@ -41,7 +43,7 @@ export function Composer({ offline, remaining, onSay }: ComposerProps): ReactEle
     <>
       {offline && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text role="alert" variant="small">
+          <Text role="alert" variant="small" maxFontSizeMultiplier={1.4} className={CAPPED}>
             {"You're offline — try an urge tool"}
           </Text>
           <TextButton label="Open tools" onPress={() => router.push('/urge')} />
@@ -65,7 +67,9 @@ export function Composer({ offline, remaining, onSay }: ComposerProps): ReactEle
           className={classNames(
             'min-w-0 flex-1 rounded-card border border-outline bg-field px-4 py-[11px] font-body text-base text-ink',
             'max-h-28 min-h-12',
-            draft.length > ONE_LINE || draft.includes('\n') ? 'web:h-24' : 'web:h-12',
+            draft.length > ONE_LINE || draft.includes('\n')
+              ? 'web:h-[calc(3rem+48px)]'
+              : 'web:h-[calc(1.5rem+24px)]',
           )}
         />
         <Touchable
@@ -78,7 +82,12 @@ export function Composer({ offline, remaining, onSay }: ComposerProps): ReactEle
           <Icon name="arrow-up" tone="onChrome" />
         </Touchable>
       </View>
-      <Text variant="small" tone="muted" className="text-center">
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={1.4}
+        className={`text-center ${CAPPED}`}
+      >
         {counted ? `Free messages left today: ${remaining}` : 'Automated, and can be wrong'}
       </Text>
     </>

@@ -3,7 +3,7 @@ import { deviceDate } from '@companion/core/rules/days';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/ui/useClock';
 import { dayName, timeOfDay } from '@/utils/formatTime';
@@ -16,11 +16,7 @@ export function Byline({ alias, createdAt, label, mine }: BylineProps): ReactEle
   const when = day === today ? timeOfDay(new Date(createdAt)) : dayName(day, today);
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <View
-        className={`h-10 w-10 items-center justify-center rounded-full ${mine ? 'bg-picked' : 'bg-calm'}`}
-      >
-        <Icon name="leaf-outline" tone={mine ? 'onPicked' : 'onCalm'} size={20} />
-      </View>
+      <IconBadge name="leaf-outline" picked={mine} />
       <View className="flex-1">
         <Text variant="lead">{alias}</Text>
         <Text variant="small" tone="muted">

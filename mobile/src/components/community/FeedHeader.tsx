@@ -26,27 +26,29 @@ export function FeedHeader({ topic, onTopic, onRefresh }: FeedHeaderProps): Reac
   const [draft] = drafts;
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Button
           icon="create-outline"
           label="Compose"
-          className="flex-1"
+          className="grow"
           disabled={suspension !== null || !online}
           onPress={() => compose(null)}
         />
-        <RoundButton
-          ground="page"
-          icon="refresh"
-          label="Refresh"
-          disabled={!online}
-          onPress={onRefresh}
-        />
-        <RoundButton
-          ground="page"
-          icon="eye-off-outline"
-          label="Blocked and hidden"
-          onPress={() => openScreen('/community/blocked')}
-        />
+        <View className="flex-row gap-2">
+          <RoundButton
+            ground="page"
+            icon="refresh"
+            label="Refresh"
+            disabled={!online}
+            onPress={onRefresh}
+          />
+          <RoundButton
+            ground="page"
+            icon="eye-off-outline"
+            label="Blocked and hidden"
+            onPress={() => openScreen('/community/blocked')}
+          />
+        </View>
       </View>
       {suspension && <Notice icon="pause-circle-outline" text={suspension} />}
       {isModerator && (

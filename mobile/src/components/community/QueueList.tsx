@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useQueue } from '@/hooks/community/useQueue';
 import { useOnline } from '@/hooks/ui/useOnline';
 
-import { EmptyCard } from './EmptyCard';
 import { PagedList } from './PagedList';
 import { QueueCard } from './QueueCard';
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Shoreline } from '@/components/illustrations/Shoreline';
 import { Button } from '@/components/ui/Button';
+import { IfRoomy } from '@/components/ui/IfRoomy';
 import { Heading, Text } from '@/components/ui/Text';
 import { useRunningSession } from '@/hooks/urge/useRunningSession';
 import { openScreen } from '@/lib/navigation';
@@ -14,15 +15,23 @@ export function UrgeHero(): ReactElement {
       <View className="absolute inset-x-0 bottom-0">
         <Shoreline height={112} />
       </View>
-      <View className="gap-1 pb-6">
-        <Heading variant="title" tone="onChrome">
+      <View>
+        {/* Large text must not push the button off the first screenful. */}
+        <Heading
+          variant="title"
+          tone="onChrome"
+          maxFontSizeMultiplier={1.35}
+          className="tight:text-[32px] tight:leading-[40px]"
+        >
           {running ? 'Your session is still going' : 'Having a hard moment?'}
         </Heading>
-        <Text tone="onChromeMuted">
-          {running
-            ? 'Pick it up where you left it.'
-            : 'We can get through the next few minutes together.'}
-        </Text>
+        <IfRoomy className="pb-6 pt-1">
+          <Text tone="onChromeMuted">
+            {running
+              ? 'Pick it up where you left it.'
+              : 'We can get through the next few minutes together.'}
+          </Text>
+        </IfRoomy>
       </View>
       <Button
         large

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useIsInCrisis } from '@/hooks/account/useAccount';
@@ -37,9 +37,7 @@ function Invitation({ lesson }: { lesson: Lesson }): ReactElement | null {
           <Text variant="heading">{lesson.title}</Text>
           <Text tone="muted">{lesson.summary}</Text>
         </View>
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-calm">
-          <Icon name={locked ? 'lock-closed-outline' : 'book-outline'} tone="onCalm" size={20} />
-        </View>
+        <IconBadge name={locked ? 'lock-closed-outline' : 'book-outline'} />
       </View>
     </TouchableCard>
   );

@@ -1,19 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { Heading } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Text';
+
+const SIZES = {
+  tab: 'text-[30px] leading-[34px] narrow:text-[26px]',
+  stack: 'text-[24px] leading-[28px] narrow:text-[22px] narrow:leading-[22px]',
+  tool: 'text-[24px] leading-[28px] narrow:text-[17px] narrow:leading-[21px]',
+} as const;
+
+type ScreenTitleProps = { title: string; size: keyof typeof SIZES };
 
 /** Already large, so it grows little with the text size and leaves the room to the content. */
-export function ScreenTitle({ title, size }: { title: string; size: number }): ReactElement {
+export function ScreenTitle({ title, size }: ScreenTitleProps): ReactElement {
   return (
-    <Heading
+    <Title
+      key={title}
       variant="sketch"
       tone="onChrome"
-      numberOfLines={2}
+      // A single word shrinks to fit and is never split.
+      numberOfLines={title.includes(' ') ? 2 : 1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.2}
-      className="flex-1"
-      style={{ fontSize: size, lineHeight: size + 4 }}
+      className={`min-w-0 flex-1 ${SIZES[size]}`}
     >
       {title}
-    </Heading>
+    </Title>
   );
 }

@@ -25,14 +25,14 @@ export function StackScreen({
 }: StackScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-page">
+    <View role="main" className="flex-1 bg-page">
       <AboveKeyboard>
         <View
           className="flex-row items-center gap-3 rounded-b-hero bg-chrome px-4 pb-4"
           style={{ paddingTop: top + 12 }}
         >
           {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
-          <ScreenTitle title={title} size={26} />
+          <ScreenTitle title={title} size="stack" />
           {actions === undefined ? <HelpButton /> : actions}
         </View>
         <ScreenBody bottomRoom={bottom} {...body} />

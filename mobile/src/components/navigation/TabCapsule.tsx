@@ -30,7 +30,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
   return (
     <View
       role="tablist"
-      className="absolute w-[92%] max-w-[380px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2"
+      className="absolute w-[92%] max-w-[380px] flex-row items-center justify-between self-center rounded-full border border-chrome-well bg-chrome p-2 dark:border-outline"
       style={{ bottom: insets.bottom + 10 }}
     >
       {TABS.map(({ route, label, icon }) => {

@@ -21,10 +21,10 @@ export function TabScreen({ title, action, ...body }: TabScreenProps): ReactElem
   const { top } = useSafeAreaInsets();
   const bottomRoom = useTabBarRoom();
   return (
-    <View className="flex-1 bg-chrome">
+    <View role="main" className="flex-1 bg-chrome">
       <AboveKeyboard>
         <View className="flex-row items-center gap-2 px-5 pb-4" style={{ paddingTop: top + 16 }}>
-          <ScreenTitle title={title} size={30} />
+          <ScreenTitle title={title} size="tab" />
           <HelpButton />
           {action ?? (
             <RoundButton

@@ -39,11 +39,16 @@ export function OnboardingFrame({
     </View>
   );
   return (
-    <View className="flex-1 bg-chrome">
+    <View role="main" className="flex-1 bg-chrome">
       <AboveKeyboard>
         <View className="flex-row items-center gap-3 px-4 pb-4" style={{ paddingTop: top + 12 }}>
           {stepIndex > 0 && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
-          <Text variant="lead" tone="onChrome" aria-live="polite" className="flex-1 pl-1">
+          <Text
+            tone="onChrome"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.2}
+            className="flex-1 pl-1 text-[18px] leading-[28px]"
+          >
             Step {stepIndex + 1} of {stepCount}
           </Text>
           <HelpButton />

@@ -9,7 +9,7 @@ import { AliasField } from '@/components/account/AliasField';
 import { ReminderChoice } from '@/components/account/ReminderChoice';
 import { Notice } from '@/components/ui/Notice';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { Heading, Text } from '@/components/ui/Text';
+import { Text, Title } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { OnboardingAnswers } from '@/hooks/account/useOnboarding';
 import { useReminders } from '@/hooks/account/useReminders';
@@ -24,9 +24,13 @@ type StepProps = {
 function Question({ title, note }: { title: string; note: string }): ReactElement {
   return (
     <View className="gap-1 pt-2">
-      <Heading variant="sketch" maxFontSizeMultiplier={1.4}>
+      <Title
+        variant="sketch"
+        maxFontSizeMultiplier={1.4}
+        className="tight:text-[42px] tight:leading-[48px]"
+      >
         {title}
-      </Heading>
+      </Title>
       <Text tone="muted">{note}</Text>
     </View>
   );

@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { callNumber, openWebsite, textNumber } from '@/lib/contact';
 
+const NO_BREAK = '\u00a0';
+
 function textLabel({ number, keyword }: NonNullable<CrisisLine['text']>): string {
   return keyword ? `Text ${keyword} to ${number}` : `Text ${number}`;
 }
@@ -15,19 +17,21 @@ function textLabel({ number, keyword }: NonNullable<CrisisLine['text']>): string
 /** The number is selectable text as well as a button, since a tablet may not place calls. */
 export function HelpLine({ line, leads }: { line: CrisisLine; leads?: boolean }): ReactElement {
   const { name, call, text, hours, website } = line;
+  // A number is never split between lines.
+  const number = (call ?? text?.number)?.replaceAll(' ', NO_BREAK);
   const kind = leads ? 'second' : 'plain';
   return (
     <View className="gap-1.5">
       <Text selectable>
         {name}
-        {(call ?? text) ? `: ${call ?? text?.number}` : ''}
-        {hours ? <Text tone="muted"> · {hours}</Text> : null}
+        {number ? `: ${number}` : ''}
+        {hours ? <Text tone="muted">{`${NO_BREAK}· ${hours}`}</Text> : null}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {call ? (
           <Button
             kind={kind}
-            className="grow"
+            className="shrink grow"
             icon="call"
             label={`Call ${call}`}
             onPress={() => callNumber(call)}

@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { classNames } from '@/lib/classNames';
 
 import { Icon, type IconName } from './Icon';
+import { IfRoomy } from './IfRoomy';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,7 +53,7 @@ export function Button({
           <View className="absolute bottom-0 left-0.5 right-0 top-0.5 rounded-button bg-edge" />
           <View
             className={classNames(
-              'grow flex-row items-center justify-center gap-2 rounded-button border-2 border-edge px-4 py-2',
+              'grow flex-row items-center justify-center gap-2 rounded-button border-2 border-edge px-4 py-2 tight:px-2',
               large ? 'min-h-16' : 'min-h-12',
               face,
             )}
@@ -61,7 +62,11 @@ export function Button({
             {busy ? (
               <ActivityIndicator aria-hidden color={theme[tone]} />
             ) : (
-              icon && <Icon name={icon} tone={tone} size={20} />
+              icon && (
+                <IfRoomy>
+                  <Icon name={icon} tone={tone} size={20} />
+                </IfRoomy>
+              )
             )}
             <Text variant={large ? 'title' : 'lead'} tone={tone} className="shrink text-center">
               {label}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './Card';
-import { Heading } from './Text';
+import { Title } from './Text';
 
 type DialogProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -22,10 +22,10 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center p-5"
+            contentContainerClassName="grow items-center justify-center p-5 tight:p-2"
           >
             <Card className="w-full max-w-[420px] gap-4">
-              <Heading>{title}</Heading>
+              <Title key={title}>{title}</Title>
               {children}
             </Card>
           </ScrollView>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,9 +25,7 @@ export function ListRow({ label, detail, icon, onPress, on }: ListRowProps): Rea
       onPress={onPress}
       className="flex-row items-center gap-3"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-full bg-calm">
-        <Icon name={icon} tone="onCalm" size={20} />
-      </View>
+      <IconBadge name={icon} />
       <View className="flex-1">
         <Text variant="lead">{label}</Text>
         {detail ? <Text tone="muted">{detail}</Text> : null}
@@ -35,9 +34,9 @@ export function ListRow({ label, detail, icon, onPress, on }: ListRowProps): Rea
         <Icon name="chevron-forward" tone="muted" size={20} />
       ) : (
         <View
-          className={`w-12 rounded-full p-1 ${on ? 'items-end bg-second' : 'items-start bg-outline'}`}
+          className={`w-12 rounded-full border-2 p-0.5 ${on ? 'items-end border-second bg-second' : 'items-start border-outline bg-field'}`}
         >
-          <View className="h-5 w-5 rounded-full bg-on-second" />
+          <View className={`h-5 w-5 rounded-full ${on ? 'bg-on-second' : 'bg-outline'}`} />
         </View>
       )}
     </Touchable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { classNames } from '@/lib/classNames';
 
 import { Icon, type IconName } from './Icon';
+import { IfRoomy } from './IfRoomy';
 import { Text } from './Text';
 
 const KINDS = {
@@ -24,7 +25,9 @@ export function Notice({ text, kind = 'calm', icon, children }: NoticeProps): Re
   const look = KINDS[kind];
   return (
     <View role={look.role} className={classNames('flex-row gap-3 rounded-field p-4', look.face)}>
-      <Icon name={icon ?? look.icon} tone={look.tone} />
+      <IfRoomy>
+        <Icon name={icon ?? look.icon} tone={look.tone} />
+      </IfRoomy>
       <View className="flex-1 items-start gap-1">
         <Text tone={look.tone}>{text}</Text>
         {children}

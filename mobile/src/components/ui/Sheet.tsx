@@ -8,7 +8,7 @@ import { PHONE_WIDTH } from '@/design-system/shape';
 
 import { Later } from './Later';
 import { RoundButton } from './RoundButton';
-import { Heading } from './Text';
+import { Title } from './Text';
 
 const TALLEST_SHARE = 0.9;
 const SLIDE = { duration: 200 };
@@ -71,7 +71,7 @@ function Panel({ title, onClose, children }: SheetProps): ReactElement {
             onAccessibilityEscape={onClose}
           >
             <View className="flex-row items-center gap-3">
-              <Heading className="flex-1">{title}</Heading>
+              <Title className="flex-1">{title}</Title>
               <RoundButton ground="page" icon="close" label="Close" onPress={onClose} />
             </View>
             {children}

@@ -38,11 +38,29 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   return (
-    <NativeText className={classNames(VARIANTS[variant], TONES[tone], className)} {...props} />
+    <NativeText
+      aria-level={props.role === 'heading' ? 2 : undefined}
+      className={classNames(VARIANTS[variant], TONES[tone], className)}
+      {...props}
+    />
   );
 }
 
 /** Text that screen readers list as a heading. */
 export function Heading({ variant = 'heading', ...props }: TextProps): ReactElement {
   return <Text role="heading" variant={variant} {...props} />;
+}
+
+const FOCUSABLE_BY_CODE = { tabIndex: -1 };
+
+/** The name of a screen, a stage or a dialog. In a browser, focus moves to it when it appears. */
+export function Title({ className, ...props }: TextProps): ReactElement {
+  return (
+    <Heading
+      aria-level={1}
+      className={classNames('takes-focus', className)}
+      {...FOCUSABLE_BY_CODE}
+      {...props}
+    />
+  );
 }

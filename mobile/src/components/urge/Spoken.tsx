@@ -13,7 +13,7 @@ export function Spoken({ text, ...props }: TextProps & { text: string }): ReactE
     }
   }, [text, onScreen]);
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" className="max-w-full">
       <Text {...props}>{text}</Text>
     </View>
   );

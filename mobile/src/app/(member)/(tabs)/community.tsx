@@ -1,10 +1,10 @@
 import type { Topic } from '@companion/core/model/community';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { EmptyCard } from '@/components/community/EmptyCard';
 import { FeedHeader } from '@/components/community/FeedHeader';
 import { ItemList } from '@/components/community/ItemList';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { NO_POSTS_YET } from '@/constants/emptyStates';
 import { useFeed } from '@/hooks/community/useItems';
 import { useTabBarRoom } from '@/hooks/ui/useTabBarRoom';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyCard } from '@/components/community/EmptyCard';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Card } from '@/components/ui/Card';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -16,8 +16,8 @@ export default function BlockedRoute(): ReactElement {
   const { filters, problem, retry, busy, unblock, unhideAll } = useFilters();
   const { bottom } = useSafeAreaInsets();
   const row = (title: string, detail: string, label: string, undo: () => void): ReactElement => (
-    <Card role="article" className="flex-row items-center">
-      <View className="flex-1">
+    <Card role="article" className="flex-row flex-wrap items-center justify-between gap-y-0">
+      <View className="max-w-full">
         <Text variant="lead">{title}</Text>
         <Text tone="muted">{detail}</Text>
       </View>

@@ -6,6 +6,7 @@ import { ComposeFields } from '@/components/community/ComposeFields';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { RiskNotice } from '@/components/safety/RiskNotice';
 import { Button } from '@/components/ui/Button';
+import { IfRoomy } from '@/components/ui/IfRoomy';
 import { Text } from '@/components/ui/Text';
 import { useCompose } from '@/hooks/community/useCompose';
 import { goBack } from '@/lib/navigation';
@@ -29,10 +30,14 @@ export default function ComposeRoute(): ReactElement {
       footer={
         shared ? (
           <>
-            <Text role="status">
+            <Text role="status" className="tight:text-sm">
               It is shared{shared.item.contentWarning ? ', with a content warning' : ''}.
-              {hasCard ? ' Only you see this screen.' : ''}
             </Text>
+            {hasCard && (
+              <IfRoomy className="pb-1">
+                <Text tone="muted">Only you see this screen.</Text>
+              </IfRoomy>
+            )}
             <Button kind="plain" label="Done" onPress={goBack} />
           </>
         ) : (

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IfRoomy } from '@/components/ui/IfRoomy';
 import { Later } from '@/components/ui/Later';
 import { Slider } from '@/components/ui/Slider';
 import { Heading, Text } from '@/components/ui/Text';
@@ -26,16 +27,19 @@ const HUNGER_ANSWERS = [
 
 export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
   const { urgeType, intensity, hunger, toolId, minutes, answer } = picker;
+  const Summary = picker.atLimit ? View : IfRoomy;
   return (
     <StackScreen
       title="Right now"
       footer={
         <>
-          <Text tone="muted" className="text-center">
-            {picker.atLimit
-              ? 'You’ve had today’s free session'
-              : `${TOOL_NAMES[toolId]}, ${plural(minutes, 'minute')}`}
-          </Text>
+          <Summary>
+            <Text tone="muted" className="text-center">
+              {picker.atLimit
+                ? 'You’ve had today’s free session'
+                : `${TOOL_NAMES[toolId]}, ${plural(minutes, 'minute')}`}
+            </Text>
+          </Summary>
           <Button label="Start" busy={picker.starting} onPress={picker.start} />
         </>
       }

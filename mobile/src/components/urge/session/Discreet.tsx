@@ -23,8 +23,13 @@ export function Discreet({ session, onClose }: DiscreetProps): ReactElement {
   const [eyesOpen] = useDeviceValue(EYES_OPEN);
   const { fullness } = useBreath(session, session.toolId === 'paced-breathing' && !eyesOpen);
   return (
-    <View className="flex-1" style={{ backgroundColor: NAVY[900] }}>
-      <Touchable role="button" label="Leave discreet mode" className="flex-1" onPress={onClose}>
+    <View role="main" className="flex-1" style={{ backgroundColor: NAVY[900] }}>
+      <Touchable
+        role="button"
+        label="Leave discreet mode"
+        className="takes-focus flex-1"
+        onPress={onClose}
+      >
         <Canvas>
           {({ width, height }) => (
             <Swell fullness={fullness} x={width / 2} y={height / 2} size={width * 0.6} from={0.5}>

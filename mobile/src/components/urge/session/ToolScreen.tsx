@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HelpButton } from '@/components/navigation/HelpButton';
 import { ScreenTitle } from '@/components/navigation/ScreenTitle';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { useIsCramped } from '@/hooks/urge/useIsCramped';
 
 import { Breathing } from '../tools/Breathing';
 import { Distraction } from '../tools/Distraction';
@@ -32,13 +31,12 @@ type ToolScreenProps = ToolProps & {
 export function ToolScreen({ onBack, note, controls, ...tool }: ToolScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { toolId } = tool.session;
-  const cramped = useIsCramped();
   const Tool = TOOLS[toolId];
   return (
-    <View className="flex-1 bg-chrome">
+    <View role="main" className="flex-1 bg-chrome">
       <View className="flex-row items-center gap-3 px-4 pb-2" style={{ paddingTop: top + 12 }}>
         <RoundButton label="Back" icon="chevron-back" onPress={onBack} />
-        <ScreenTitle title={TOOL_NAMES[toolId]} size={cramped ? 17 : 24} />
+        <ScreenTitle title={TOOL_NAMES[toolId]} size="tool" />
         <HelpButton />
       </View>
       <ScrollView className="flex-1" contentContainerClassName="grow" bounces={false}>

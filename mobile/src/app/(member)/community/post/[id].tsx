@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyCard } from '@/components/community/EmptyCard';
 import { ItemList } from '@/components/community/ItemList';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useThread } from '@/hooks/community/useItems';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Heading, Text } from '@/components/ui/Text';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Heading, Text } from './Text';
 
-type EmptyCardProps = { icon: IconName; title: string; text: string };
+type EmptyCardProps = { icon: IconName; title?: string; text: string };
 
 export function EmptyCard({ icon, title, text }: EmptyCardProps): ReactElement {
   return (
@@ -13,7 +13,7 @@ export function EmptyCard({ icon, title, text }: EmptyCardProps): ReactElement {
       <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-calm">
         <Icon name={icon} tone="onCalm" size={32} />
       </View>
-      <Heading className="text-center">{title}</Heading>
+      {title ? <Heading className="text-center">{title}</Heading> : null}
       <Text tone="muted" className="text-center">
         {text}
       </Text>
