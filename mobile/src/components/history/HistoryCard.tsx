@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import { madeAt, type HistoryEntry } from '@/hooks/history/useHistory';
 import { useIsStranded } from '@/hooks/history/useIsStranded';
@@ -56,15 +56,7 @@ export const HistoryCard = memo(function HistoryCard({
         })
       }
     >
-      <View
-        className={`h-10 w-10 items-center justify-center rounded-full ${isReflection ? 'bg-picked' : 'bg-calm'}`}
-      >
-        <Icon
-          name={isReflection ? 'leaf-outline' : 'water-outline'}
-          tone={isReflection ? 'onPicked' : 'onCalm'}
-          size={20}
-        />
-      </View>
+      <IconBadge name={isReflection ? 'leaf-outline' : 'water-outline'} picked={isReflection} />
       <View className="flex-1 gap-0.5">
         <Text variant="lead">{title}</Text>
         <Text numberOfLines={3}>{body}</Text>

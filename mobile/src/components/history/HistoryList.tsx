@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Heading, Text } from '@/components/ui/Text';
 import { NO_SESSIONS_YET } from '@/constants/emptyStates';
 import { madeAt, useHistory, type HistoryEntry } from '@/hooks/history/useHistory';
@@ -42,9 +42,11 @@ export function HistoryList(): ReactElement {
       onEndReachedThreshold={3}
       ListHeaderComponent={Overview}
       ListEmptyComponent={
-        <Card>
-          <Text tone="muted">{complete ? NO_SESSIONS_YET : 'Opening…'}</Text>
-        </Card>
+        complete ? (
+          <EmptyCard icon="water-outline" text={NO_SESSIONS_YET} />
+        ) : (
+          <Text tone="muted">Opening…</Text>
+        )
       }
       renderItem={({ item, index }) => {
         const above = entries[index - 1];
