@@ -87,7 +87,8 @@ test('a draft outlasts the Paywall when a subscription has lapsed', async ({ pag
     route.fulfill({ status: 402, json: { success: false, error } }),
   );
   await button(page, 'Post').click();
-  await button(page, 'Not now').click();
+  // Only this route pretends to a lapse, so the Paywall still finds a subscription.
+  await button(page, 'Done').click();
   await expect(field(page)).toHaveValue('Written as it lapsed');
 });
 
