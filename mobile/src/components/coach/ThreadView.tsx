@@ -71,6 +71,7 @@ export function ThreadView({
         contentContainerStyle={CONTENT}
         onLayout={(event) => measure('list', event)}
         onEndReached={() => earlier === 'more' && older.mutate()}
+        onEndReachedThreshold={0.5}
         ListHeaderComponent={
           <View className="gap-3 pb-5" onLayout={(event) => measure('steps', event)}>
             {turns.some((turn) => turn.unanswered === 'waiting') && <TypingBubble />}
