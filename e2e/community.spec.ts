@@ -80,6 +80,7 @@ test('the feed and an opened thread are read-only without a signal, also after a
   await button(card(page, 'Read me on the train'), '1 comment').click();
   await expect(card(page, 'Me too')).toBeVisible();
   await button(page, 'Back').click();
+  await expect(page).toHaveURL('/community');
 
   // A browser needs the network for the page itself, so only the API is cut for the relaunch.
   await page.route('**/community/posts**', (route) => route.abort());

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OperatorLinks } from '@/components/account/OperatorLinks';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAuthState } from '@/hooks/account/useAuthState';
+import { openScreen } from '@/lib/navigation';
 
 export default function WelcomeRoute(): ReactElement {
   const state = useAuthState();
@@ -27,7 +27,7 @@ export default function WelcomeRoute(): ReactElement {
       <Button
         icon="mail-outline"
         label="Continue with email"
-        onPress={() => router.navigate('/sign-in')}
+        onPress={() => openScreen('/sign-in')}
       />
       <ProviderButtons />
       <OperatorLinks tone="onChrome" />

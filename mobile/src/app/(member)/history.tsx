@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HistoryList } from '@/components/history/HistoryList';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
+import { openScreen } from '@/lib/navigation';
 
 export default function HistoryRoute(): ReactElement {
   return (
@@ -11,7 +11,7 @@ export default function HistoryRoute(): ReactElement {
       title="History"
       scrolls={false}
       footer={
-        <Button icon="add" label="New reflection" onPress={() => router.navigate('/reflection')} />
+        <Button icon="add" label="New reflection" onPress={() => openScreen('/reflection')} />
       }
     >
       <HistoryList />

@@ -1,5 +1,5 @@
 import { dateOfRecord } from '@companion/core/rules/days';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DeleteRecord } from '@/components/history/DeleteRecord';
@@ -12,7 +12,7 @@ import { useAllRecords } from '@/hooks/records/useRecords';
 import { useRecordWriter } from '@/hooks/records/useRecordWriter';
 import { useStoredRecord } from '@/hooks/records/useStoredRecord';
 import { useToday } from '@/hooks/ui/useClock';
-import { goBack } from '@/lib/navigation';
+import { goBack, openScreen } from '@/lib/navigation';
 import { dayName, recordTime } from '@/utils/formatTime';
 
 export default function PastSessionRoute(): ReactElement {
@@ -45,7 +45,7 @@ export default function PastSessionRoute(): ReactElement {
         icon="leaf-outline"
         label={reflection ? 'Open its reflection' : 'Add a reflection'}
         onPress={() =>
-          router.navigate({
+          openScreen({
             pathname: '/reflection',
             params: reflection ? { id: reflection.id } : { sessionId: id },
           })

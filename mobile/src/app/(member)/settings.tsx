@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AliasField } from '@/components/account/AliasField';
@@ -14,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAliasForm } from '@/hooks/account/useAliasForm';
 import { useReminders } from '@/hooks/account/useReminders';
 import { usePreferences } from '@/hooks/records/usePreferences';
+import { openScreen } from '@/lib/navigation';
 
 export default function SettingsRoute(): ReactElement {
   const alias = useAliasForm();
@@ -36,7 +36,7 @@ export default function SettingsRoute(): ReactElement {
         <ListRow
           icon="help-buoy-outline"
           label="Crisis resources"
-          onPress={() => router.navigate('/help')}
+          onPress={() => openScreen('/help')}
         />
       </Card>
       <SubscriptionCard />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSubscription } from '@/hooks/paywall/useSubscription';
+import { openScreen } from '@/lib/navigation';
 import { openInItsApp } from '@/lib/openLink';
 
 export function SubscriptionCard(): ReactElement {
@@ -16,7 +16,7 @@ export function SubscriptionCard(): ReactElement {
   const everSubscribed = useAccount().entitlement !== null;
   const [managing, setManaging] = useState(false);
   const close = (): void => setManaging(false);
-  const showPlans = (): void => router.navigate('/paywall?reason=settings');
+  const showPlans = (): void => openScreen('/paywall?reason=settings');
   return (
     <Card>
       <ListRow icon="key-outline" label="Subscription" detail={status} onPress={showPlans} />

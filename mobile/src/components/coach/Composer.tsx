@@ -1,6 +1,5 @@
 import { LIMITS } from '@companion/core/model/limits';
 import { screenForRisk } from '@companion/core/safety/screenForRisk';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { useCoachDraft } from '@/hooks/coach/useCoach';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { afterNextFrame } from '@/lib/afterNextFrame';
 import { classNames } from '@/lib/classNames';
+import { openScreen } from '@/lib/navigation';
 
 /** A browser's field does not grow by itself, so it is given more room past about one line. */
 const ONE_LINE = 28;
@@ -46,7 +46,7 @@ export function Composer({ offline, remaining, onSay }: ComposerProps): ReactEle
           <Text role="alert" variant="small" maxFontSizeMultiplier={1.4} className={CAPPED}>
             {"You're offline — try an urge tool"}
           </Text>
-          <TextButton label="Open tools" onPress={() => router.push('/urge')} />
+          <TextButton label="Open tools" onPress={() => openScreen('/urge')} />
         </View>
       )}
       {over > 0 && (

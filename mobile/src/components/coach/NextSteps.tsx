@@ -1,9 +1,9 @@
 import { QUICK_PROMPTS } from '@companion/core/content/coach/opening';
 import type { CoachAction } from '@companion/core/model/coachReply';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { openScreen } from '@/lib/navigation';
 import type { Turn } from '@/services/contracts/coach';
 
 function ActionChip({ action }: { action: CoachAction }): ReactElement {
@@ -13,7 +13,7 @@ function ActionChip({ action }: { action: CoachAction }): ReactElement {
         <Chip
           label="Start urge tool"
           icon="water-outline"
-          onPress={() => router.push(`/urge?type=${action.urgeType}&from=coach`)}
+          onPress={() => openScreen(`/urge?type=${action.urgeType}&from=coach`)}
         />
       );
     case 'lesson':
@@ -21,13 +21,11 @@ function ActionChip({ action }: { action: CoachAction }): ReactElement {
         <Chip
           label={`Lesson: ${action.title}`}
           icon="book-outline"
-          onPress={() => router.push(`/lesson/${action.lessonId}`)}
+          onPress={() => openScreen(`/lesson/${action.lessonId}`)}
         />
       );
     case 'crisis-help':
-      return (
-        <Chip label="See helplines" icon="call-outline" onPress={() => router.push('/help')} />
-      );
+      return <Chip label="See helplines" icon="call-outline" onPress={() => openScreen('/help')} />;
   }
 }
 

@@ -1,7 +1,6 @@
 import { SAFETY_NOTE } from '@companion/core/content/crisis';
 import { GOAL_LABELS, PATTERN_LABELS } from '@companion/core/content/profile';
 import { GOALS, PATTERNS } from '@companion/core/model/account';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { Text, Title } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { OnboardingAnswers } from '@/hooks/account/useOnboarding';
 import { useReminders } from '@/hooks/account/useReminders';
+import { openScreen } from '@/lib/navigation';
 import { toggled } from '@/utils/toggled';
 
 type StepProps = {
@@ -102,7 +102,7 @@ export function ReminderStep({ answers, answer }: StepProps): ReactElement {
       />
       <ReminderChoice time={answers.reminderTime} onChange={(time) => void change(time)} />
       <Notice icon="shield-checkmark-outline" text={SAFETY_NOTE.join('\n\n')}>
-        <TextButton label="See crisis help" onPress={() => router.navigate('/help')} />
+        <TextButton label="See crisis help" onPress={() => openScreen('/help')} />
       </Notice>
     </>
   );

@@ -1,11 +1,11 @@
 import { RIGHT_NOW } from '@companion/core/content/crisis';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PlanSummary } from '@/components/plan/PlanSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading, Text } from '@/components/ui/Text';
+import { openScreen } from '@/lib/navigation';
 
 export function RightNowCard(): ReactElement {
   return (
@@ -19,7 +19,7 @@ export function RightNowCard(): ReactElement {
         kind="plain"
         icon="help-buoy-outline"
         label="Crisis help"
-        onPress={() => router.navigate('/help')}
+        onPress={() => openScreen('/help')}
       />
     </Card>
   );

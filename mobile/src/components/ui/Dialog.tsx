@@ -1,24 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './Card';
+import { Overlay, type OverlayProps } from './Overlay';
 import { Title } from './Text';
 
-type DialogProps = { title: string; onClose: () => void; children: ReactNode };
-
-/** Render it only while it is open. Escape and Android's back button call `onClose`. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+/** Render it only while it is open. */
+export function Dialog({ title, onClose, children }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 bg-scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <Overlay title={title} onClose={onClose}>
+      <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -31,6 +24,6 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
           </ScrollView>
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,45 +1,35 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PHONE_WIDTH } from '@/design-system/shape';
 
 import { Later } from './Later';
+import { Overlay, type OverlayProps } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Title } from './Text';
 
 const TALLEST_SHARE = 0.9;
 const SLIDE = { duration: 200 };
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
-
-/**
- * Render it only while it is open. The modal keeps focus and screen readers inside it, and brings
- * Escape and Android's back button. A swipe down or a tap outside closes it too.
- */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+/** Render it only while it is open. A swipe down or a tap outside closes it too. */
+export function Sheet({ title, onClose, children }: OverlayProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 items-center bg-scrim">
+    <Overlay title={title} onClose={onClose}>
+      <View className="flex-1 items-center">
         <Later>
           <Panel title={title} onClose={onClose}>
             {children}
           </Panel>
         </Later>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
-function Panel({ title, onClose, children }: SheetProps): ReactElement {
+function Panel({ title, onClose, children }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (

@@ -1,5 +1,4 @@
 import { isSuspended } from '@companion/core/rules/community';
-import { router } from 'expo-router';
 
 import { useAccount, useIsSubscribed } from '@/hooks/account/useAccount';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
@@ -18,7 +17,7 @@ interface PostingRight {
 }
 
 export function openPaywall(): void {
-  router.navigate('/paywall?reason=community');
+  openScreen('/paywall?reason=community');
 }
 
 export function usePostingRight(): PostingRight {

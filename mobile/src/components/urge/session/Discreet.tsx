@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { NAVY } from '@/design-system/palette';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
 import { EYES_OPEN } from '@/hooks/urge/slots';
 import { useBreath } from '@/hooks/urge/useBreath';
+import { openScreen } from '@/lib/navigation';
 
 import { Canvas } from '../scenes/Canvas';
 import { Disc } from '../scenes/Disc';
@@ -47,7 +47,7 @@ export function Discreet({ session, onClose }: DiscreetProps): ReactElement {
           role="button"
           label="Get help now"
           className="items-center justify-center"
-          onPress={() => router.navigate('/help')}
+          onPress={() => openScreen('/help')}
         >
           <Icon name="help-buoy-outline" tone="sea" />
         </Touchable>
