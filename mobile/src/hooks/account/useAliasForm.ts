@@ -25,12 +25,14 @@ export function useAliasForm(): AliasForm {
     mutationFn: () => account.changeProfile({ alias }),
     onSuccess: () => notify('Your alias is saved.'),
   });
-  const invalid = aliasProblem(alias);
+  const changed = alias !== stored;
+  // An alias from before a rule was made stays its member's own.
+  const invalid = changed ? aliasProblem(alias) : null;
   return {
     typed,
     type,
     problem: invalid ?? (change.error && describeFailure(change.error)),
-    changed: alias !== stored,
+    changed,
     saving: change.isPending,
     save: () => invalid ?? change.mutate(),
   };

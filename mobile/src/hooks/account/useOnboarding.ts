@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 
 import { useMember } from '@/context/MemberContext';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
+import { useIfInFront } from '@/hooks/ui/useIfInFront';
 import { describeFailure } from '@/lib/notify';
 import type { Slot } from '@/services/contracts/deviceValues';
 
@@ -36,11 +37,12 @@ export function useOnboarding(): Onboarding {
   const [draft, setDraft] = useDeviceValue(DRAFT);
   const { stepIndex, patterns, goals, alias, reminderTime } = { ...user, ...draft };
   const answers = { patterns, goals, alias, reminderTime };
-  const problem = aliasProblem(normalizeAlias(alias));
+  const ifInFront = useIfInFront();
+  const newAlias = normalizeAlias(alias) === user.alias ? undefined : normalizeAlias(alias);
+  const problem = newAlias === undefined ? null : aliasProblem(newAlias);
   const finish = useMutation({
-    mutationFn: () =>
-      account.changeProfile({ ...answers, alias: normalizeAlias(alias), onboarded: true }),
-    onSuccess: () => router.replace('/paywall?reason=welcome'),
+    mutationFn: () => account.changeProfile({ ...answers, alias: newAlias, onboarded: true }),
+    onSuccess: () => ifInFront(() => router.replace('/paywall?reason=welcome')),
   });
 
   return {
