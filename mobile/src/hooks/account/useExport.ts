@@ -21,6 +21,9 @@ export function useExport(): Export {
   const gather = useMutation({
     mutationFn: async () => {
       const file = await services.exportFor(member);
+      // Whoever holds the phone after a sign-out must not be handed it.
+      const now = services.auth.state();
+      if (now.status !== 'signed-in' || now.member !== member) return;
       offer(file.complete ? null : file);
       if (file.complete) handOver(file);
     },

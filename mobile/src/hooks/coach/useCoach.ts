@@ -1,8 +1,9 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
+import { useIfInFront } from '@/hooks/ui/useIfInFront';
 import { notifyStorageFull } from '@/lib/notify';
 import { services } from '@/services';
 import type { Conversation, Thread } from '@/services/contracts/coach';
@@ -17,7 +18,7 @@ export function useCoachDraft(): ReturnType<typeof useDeviceValue<string>> {
 
 export function useCoach(): { conversation: Conversation; thread: Thread; offline: boolean } {
   const member = useMember();
-  const navigation = useNavigation();
+  const ifInFront = useIfInFront();
   const conversation = useMemo(() => services.coachFor(member), [member]);
   const { link } = conversation;
 
@@ -27,9 +28,9 @@ export function useCoach(): { conversation: Conversation; thread: Thread; offlin
         const typedSince = member.values.get(DRAFT);
         const draft = typedSince.includes(refused) ? typedSince : `${refused}\n${typedSince}`;
         member.values.set(DRAFT, draft.trim()).catch(notifyStorageFull);
-        if (navigation.isFocused()) router.navigate('/paywall?reason=coach');
+        ifInFront(() => router.navigate('/paywall?reason=coach'));
       }),
-    [conversation, member, navigation],
+    [conversation, member, ifInFront],
   );
   useFocusEffect(useCallback(() => void conversation.refresh(), [conversation]));
 

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useMember } from '@/context/MemberContext';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
 import { useRiskScreen } from '@/hooks/safety/useRiskScreen';
+import { useIfInFront } from '@/hooks/ui/useIfInFront';
 import { goBack } from '@/lib/navigation';
 import { describeFailure, notify } from '@/lib/notify';
 import { services } from '@/services';
@@ -44,6 +45,7 @@ function describeRefusal(error: Error): string {
 export function useCompose(postId: string | null): Compose {
   const { account, api, values } = useMember();
   const queries = useQueryClient();
+  const ifInFront = useIfInFront();
   const [drafts, setDrafts] = useDeviceValue(DRAFTS);
   const [blank, setBlank] = useState<Draft>(() => ({
     id: services.newId(),
@@ -95,10 +97,10 @@ export function useCompose(postId: string | null): Compose {
         onSuccess({ riskKind }) {
           if (needsCard || riskKind) return;
           notify(`Your ${type} is shared.`);
-          goBack();
+          ifInFront(goBack);
         },
         onError(error) {
-          if (failedWith(error, 'subscription_required') && !needsCard) openPaywall();
+          if (failedWith(error, 'subscription_required') && !needsCard) ifInFront(openPaywall);
         },
       },
     );

@@ -3,6 +3,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { useMemo } from 'react';
 
 import { useMember } from '@/context/MemberContext';
+import { useIfInFront } from '@/hooks/ui/useIfInFront';
 import { describeFailure } from '@/lib/notify';
 import { services } from '@/services';
 import type { PurchaseOutcome } from '@/services/contracts/billing';
@@ -32,11 +33,14 @@ export interface Plans {
 export function usePlans(onUnlocked: () => void): Plans {
   const member = useMember();
   const billing = useMemo(() => services.billingFor(member), [member]);
+  const ifInFront = useIfInFront();
   const { paidUp } = useSubscription();
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
   const attempt = useMutation({ mutationFn: (run: () => Promise<PurchaseOutcome>) => run() });
   const start = (run: () => Promise<PurchaseOutcome>): void =>
-    attempt.mutate(run, { onSuccess: (outcome) => outcome === 'purchased' && onUnlocked() });
+    attempt.mutate(run, {
+      onSuccess: (outcome) => outcome === 'purchased' && ifInFront(onUnlocked),
+    });
   const cameThrough = paidUp && (attempt.data === 'pending' || attempt.data === 'unconfirmed');
   return {
     plans,
