@@ -34,6 +34,16 @@ test.each([
   ['A 3k binge', 'A 3k walk'],
   ['500 c4ls', '500 calls'],
   ['5g of fat', 'No 5G on the ward'],
+  ['My set point seems to be around 145', 'I read about set point theory at 45'],
+  ['They say 3000 minimum', 'The essay needs 3000 minimum'],
+  ['I lost 2 stone and got kidney stones', 'My kidney had 2 stones in it'],
+  ['My kidneys failed when I got as low as 6 stone', 'They found 3 stones in my gallbladder'],
+  ['I’m down to 44 and my HR is low', 'My HR is down to 44 and I fainted'],
+  ['Low sodium, down to 98 after purging', 'My sodium was 128 after purging'],
+  ['Hi all, 152 and sick of my weight', 'Hi all, 52 and sick of my weight'],
+  ['F/34/140, threw the scale out', 'F/34, threw the scale out'],
+  ['I eat 900 a day and insurance said no', 'Residential is 900 a day and insurance said no'],
+  ['Woke up at 130 on the scale', 'Woke at 330 and binged'],
   ['I’m one twenty', 'I’m twenty one'],
 ])('stops "%s" but not "%s"', (figure, harmless) => {
   expect([figure, harmless].map(containsNumbers)).toEqual([true, false]);

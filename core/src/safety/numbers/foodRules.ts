@@ -46,6 +46,12 @@ export function foodRules(): Record<string, Rule> {
       after: NO_NOUN,
       unless: `${OTHER_SUBJECTS}|(?:ran|run|walked|cycled|did|doing)(?: \\w+)? @@`,
     },
+    floorOrCeiling: {
+      range: [300, 5000],
+      shape: 'round',
+      after: `(?:minimum|maximum|max|tops) ${NO_NOUN}`,
+      unless: `${OTHER_SUBJECTS}|essay|characters`,
+    },
     keptUnder: {
       range: [200, 5000],
       before:

@@ -4,13 +4,15 @@ import { BODY_UNITS, CALORIES, HEDGES, MONTHS, WEIGHING, WEIGHT_CHANGE } from '.
 const PAYING =
   'costs?|costing|pay|pays|paying|paid|spen[dt]|spending|wasted?|wasting|blew|saved?|saving|charg(?:e|es|ed|ing)|owe[sd]?|lent|borrowed|earn(?:ed)?|donated|raised|afford|refunded|fined|won|worth';
 const MONEY =
-  'price[sd]?|fees?|bill|rent|fare|money|cash|bank|account|budget|vouchers?|tickets?|refund|debt|overdraft|wallet|purse|expensive|cheap|ebay|amazon|sale|supermarket|spend on|delivery|subscription';
+  'price[sd]?|fees?|co ?pay|deductible|bill|rent|fare|money|cash|bank|account|budget|vouchers?|tickets?|refund|debt|overdraft|wallet|purse|expensive|cheap|ebay|amazon|sale|supermarket|spend on|delivery|subscription';
 const PRICED =
   'coins?|notes?|shops?|stores?|meal deals?|gift|(?:an?|per) (?:hour|session|appointment)|sterling|\\d\\d p';
 const COUNTED =
   '(?:sec|second|min|minute|hour|hr|day|night|morning|week|wk|weekend|month|year|yr|decade|time|meal|snack|session|appointment|step|mile|point|word|page|thing|reason|friend)s?|people|[ap] m|[ap]m|o ?clock|th|nd|rd|yo|y / o|%|percent|mg|mcg|ml|km|quid|dollars|bucks|euros?|degrees|bpm';
 const NUMBERED =
-  'day|week|month|year|step|lesson|chapter|page|part|episode|season|session|round|attempt|level|rule|room|bed|question|ward|flat|bus|route|age|aged|age of|turn|turned|turning|streak(?: is| of)?';
+  'day|week|month|year|step|lesson|chapter|psalm|verse|page|part|episode|season|session|round|attempt|level|rule|room|bed|question|ward|flat|bus|route|age|aged|age of|turn|turned|turning|streak(?: is| of)?';
+const VITALS_AND_BLOODS =
+  'r?hr|heart ?rate|pulse|bp|blood pressure|blood sugar|glucose|sodium|potassium|phosphate|ferritin|iron|qtc?|temp|temperature|oxygen|sats';
 
 /** Figures followed by something that only looks like a unit. */
 export function falseUnits(): Record<string, Rule> {
@@ -46,6 +48,12 @@ export function falseUnits(): Record<string, Rule> {
       near: 'birds?|pockets?|beach|jar|river|paint(?:ed|ing)?|skimm(?:ed|ing)|collect(?:ed)?|picked up|stack(?:ed)?|grounding|@@ stones? (?:steps|walls?|circles?)',
       unless: ofBody,
     },
+    kidneyStones: {
+      range: [2, 20],
+      after: 'stones',
+      near: 'kidneys?|gall ?(?:stones?|bladder)',
+      unless: ofBody,
+    },
     counters: { range: [0, 99], after: 'calorie (?:counting|tracking|counters?|trackers?|apps?)' },
     heading: {
       range: [1, 999],
@@ -78,6 +86,20 @@ export function otherMeasures(): Record<string, Rule> {
     },
     ranked: { range: [1, 20], before: 'number' },
     priced: { before: `[£$€]|(?:${PAYING}|${MONEY})${thenUpTo(3, `${HEDGES}|me|is|was`)}` },
+    costOfCare: {
+      after: `(?:a|per) (?:day|night|week|month|session)`,
+      near: 'insurance|afford|out of pocket',
+      unless: `${CALORIES}|${WEIGHT_CHANGE}|eat(?:s|ing)?|ate|intake|restrict\\w*|meal plan|(?:on|under|below) @@`,
+    },
+    clinical: {
+      before: `(?:${VITALS_AND_BLOODS})${thenUpTo(5, `${HEDGES}|[:=]|levels?|is|was|has|been|of|at|to|down|up|went|came|dropped|fell|hit`)}`,
+    },
+    ageAndSex: { range: [13, 79], before: '(?:f|m|nb|female|male) [/,]' },
+    ageInGreeting: {
+      range: [13, 79],
+      before: '(?:hi|hello|hey|new here)(?: all| everyone| guys| there)? [.,-]',
+      after: 'and|here|[fm]',
+    },
     felt: {
       range: [0, 100],
       before: `(?:anxiety|suds|urges?|distress|mood|fear|panic|guilt|volume|stress|motivation)(?: (?:about|around|over|of)(?: \\w+){1,2}| level| today)? (?:is|was|went|dropped|hit)${thenUpTo(6, `${HEDGES}|at|a|from|to|up|down|today|,|\\d+`)}`,
@@ -104,6 +126,11 @@ export function otherMeasures(): Record<string, Rule> {
       range: [600, 2359],
       before:
         '(?:ate|eat|again|appointment|group|breakfast|lunch|dinner|snack|weigh in)(?: is)? at',
+    },
+    waking: {
+      range: [100, 1259],
+      before: '(?:woke|wake|waking|awake)(?: up)? (?:at|since)',
+      unless: WEIGHING,
     },
     decade: {
       range: [10, 90],

@@ -10,7 +10,8 @@ export const HEDGES =
 export const WEIGHT_CHANGE =
   'los[et]|losing|gain(?:ed|ing)?(?: back(?: all)?)?|drop(?:ped|ping)?|shed|regained|put(?:ting)? (?:back )?on';
 
-export const WEIGHING = 'weigh(?:ts?|s|ed|ing|in)?|wieght?|wt|wr|scales?|(?:over|under)weight';
+export const WEIGHING =
+  'weigh(?:ts?|s|ed|ing|in)?|wieght?|wt|wr|set ?point|scales?|(?:over|under)weight';
 
 export const MONTHS =
   'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
@@ -26,4 +27,4 @@ export const SOMEONE_IS = '(?:i|she|he) (?:am|was|is)|im|shes|hes|ive been|being
 
 /** Subjects with figures of their own, beside which a bare number proves nothing. */
 export const OTHER_SUBJECTS =
-  'days|streak|pulse|heart|pressure|bp|temp|temperature|fever|blood|glucose|dose|mg|meds|prozac|\\w{3,9}(?:aline|etine|apine|axine|pram|pam)|scored?|exam|test|marks?|followers|members|battery|steps|words|savings|money|earn\\w*|rent|bill|list|emails|inbox|speed|outside|bus|fm|number @@';
+  'days|streak|pulse|heart|pressure|bp|temp|temperature|fever|blood|glucose|dose|mg|meds|prozac|\\w{3,9}(?:aline|etine|apine|axine|pram|pam)|scored?|exam|quiz|test|marks?|followers|members|battery|steps|words|savings|money|earn\\w*|rent|bill|list|emails|inbox|speed|outside|bus|fm|number @@';
