@@ -49,6 +49,7 @@ export class ItemRepository {
     return removed.length > 0;
   }
 
+  /** Either way the account is held before the post, in the order that account deletion takes. */
   async setReaction(
     userId: string,
     postId: string,
@@ -58,7 +59,9 @@ export class ItemRepository {
     await this.database.query(
       on
         ? 'INSERT INTO community_reactions (user_id, post_id, kind) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING'
-        : 'DELETE FROM community_reactions WHERE user_id = $1 AND post_id = $2 AND kind = $3',
+        : `DELETE FROM community_reactions
+           WHERE user_id = (SELECT id FROM users WHERE id = $1 FOR KEY SHARE)
+             AND post_id = $2 AND kind = $3`,
       [userId, postId, kind],
     );
   }

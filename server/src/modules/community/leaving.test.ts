@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { atOnce } from '../../testing/apiClient';
 import { serverForSuite } from '../../testing/testServer';
 import {
@@ -91,6 +93,22 @@ test.each([1, 2, 3, 4])(
     }
   },
 );
+
+test('reactions taken back during the deletion fail neither it nor the counts', async () => {
+  const ids = await atOnce(8, () => newPost(other));
+  for (const member of await members(server, 8)) {
+    await Promise.all(ids.map((id) => heart(member, id)));
+    const answers = await Promise.all([
+      member.delete('/account'),
+      ...ids.map(async (id, index) => {
+        await sleep(2 * index);
+        return member.delete(`/community/posts/${id}/reactions/heart`);
+      }),
+    ]);
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  }
+  for (const id of ids) expect((await inFeed(other, id)).reactions.heart).toBe(0);
+});
 
 test('the export holds what they wrote and chose, and nothing of anyone else', async () => {
   const theirs = await newPost(leaver, { body: 'My post' });

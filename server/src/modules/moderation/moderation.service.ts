@@ -44,8 +44,9 @@ export class ModerationService {
       if (until && item.authorId === moderatorId) {
         throw new ApiError('forbidden', 'You cannot suspend your own account.');
       }
-      if (until && item.authorId) await accounts.suspend(item.authorId, until);
       await this.moderation.settle(id, 'hidden_by_mod', 'actioned');
+      // Last: hiding a comment waits for its post, whose own decision may be waiting for this author.
+      if (until && item.authorId) await accounts.suspend(item.authorId, until);
     });
   }
 }

@@ -103,6 +103,17 @@ test('a permanent suspension is not shortened by a later one', async () => {
   expect((await sendPost(author)).error).toMatchObject({ code: 'suspended', until: FOR_GOOD });
 });
 
+test('suspensions for a post and for its author’s comment on it both go through at once', async () => {
+  for (let round = 0; round < 10; round++) {
+    const writer = await server.signInSubscriber();
+    const postId = await newPost(writer);
+    const ids = [await newComment(writer, postId), postId];
+    for (const id of ids) await report(reporters[0], id);
+    const answers = await atOnce(2, (index) => decide(moderator, ids[index], 'suspend_week'));
+    expect(tally(answers)).toEqual({ ok: 2 });
+  }
+});
+
 test('suspension is said before the need to subscribe', async () => {
   const free = reporters[0];
   await server.context.accounts.suspend(free.user.id, FOR_GOOD);
