@@ -54,6 +54,7 @@ export function ComposeFields({ form, problem }: ComposeFieldsProps): ReactEleme
                   role="radio"
                   label={TOPIC_LABELS[topic]}
                   selected={topic === draft.topic}
+                  disabled={form.sending}
                   onPress={() => change({ topic })}
                 />
               ))}
@@ -65,7 +66,7 @@ export function ComposeFields({ form, problem }: ComposeFieldsProps): ReactEleme
           label="Content warning"
           detail="Covered until opened"
           on={draft.contentWarning}
-          onPress={() => change({ contentWarning: !draft.contentWarning })}
+          onPress={() => form.sending || change({ contentWarning: !draft.contentWarning })}
         />
       </Card>
       <Text tone="muted">

@@ -1,7 +1,7 @@
 import type { Item, Post, ReactionKind } from '@companion/core/model/community';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { useReact } from '@/hooks/community/useItemActions';
+import { useReact } from '@/hooks/community/useReact';
 import { useOnline } from '@/hooks/ui/useOnline';
 
 import { ItemCard } from './ItemCard';

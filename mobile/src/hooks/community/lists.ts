@@ -14,7 +14,15 @@ export const threadKey = (postId: string): ListKey => ['community', 'thread', po
 
 const COPIES: Slot<{ key: ListKey; data: ListData }[]> = { key: 'community-lists', empty: [] };
 const KEPT_THREADS = 30;
-const KEPT_PAGES = 3;
+/** How much of a list is stored, and kept fresh. A longer one waits until its reader asks. */
+export const KEPT_PAGES = 3;
+
+export function keptPagesOf<T>(data: InfiniteData<T, string>): InfiniteData<T, string> {
+  return {
+    pages: data.pages.slice(0, KEPT_PAGES),
+    pageParams: data.pageParams.slice(0, KEPT_PAGES),
+  };
+}
 
 const itemsIn = (data?: ListData): Item[] => data?.pages.flatMap((page) => page.items) ?? [];
 
@@ -123,7 +131,6 @@ function copiesOf(lists: Query[]): typeof COPIES.empty {
       const key = queryKey as ListKey;
       const data = state.data as ListData | undefined;
       if (!data || (key[1] === 'thread' && ++threads > KEPT_THREADS)) return [];
-      const pages = data.pages.slice(0, KEPT_PAGES);
-      return { key, data: { pages, pageParams: data.pageParams.slice(0, KEPT_PAGES) } };
+      return { key, data: keptPagesOf(data) };
     });
 }

@@ -16,6 +16,7 @@ import { describeSuspension } from '@/utils/describeSuspension';
 
 import { afterSharing, DRAFTS, withDraft, type Draft } from './drafts';
 import { addItem } from './lists';
+import { useNotifyIfLeft } from './useNotifyIfLeft';
 import { openPaywall } from './usePostingRight';
 
 export interface Compose {
@@ -46,6 +47,7 @@ export function useCompose(postId: string | null): Compose {
   const { account, api, values } = useMember();
   const queries = useQueryClient();
   const ifInFront = useIfInFront();
+  const notifyIfLeft = useNotifyIfLeft();
   const [drafts, setDrafts] = useDeviceValue(DRAFTS);
   const [blank, setBlank] = useState<Draft>(() => ({
     id: services.newId(),
@@ -59,6 +61,7 @@ export function useCompose(postId: string | null): Compose {
   const [serverRisk, setServerRisk] = useState<RiskKind | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const type = postId ? 'comment' : 'post';
+  const sharedNotice = `Your ${type} is shared.`;
 
   // These callbacks run even if the member has left the screen; those given to `mutate` do not.
   const sharing = useMutation({
@@ -73,9 +76,11 @@ export function useCompose(postId: string | null): Compose {
       setServerRisk(riskKind);
       await addItem(queries, item);
       setDrafts(afterSharing(values.get(DRAFTS), sent, services.newId()));
+      notifyIfLeft(sharedNotice);
     },
     onError(error, { sent }) {
       setProblem(describeRefusal(error));
+      notifyIfLeft(`Your ${type} may not have been shared. Your words are kept.`);
       if (failedWith(error, 'suspended', 'subscription_required')) void account.refresh();
       if (!failedWith(error, 'conflict')) return;
       const renew = (held: Draft): Draft =>
@@ -96,7 +101,7 @@ export function useCompose(postId: string | null): Compose {
       {
         onSuccess({ riskKind }) {
           if (needsCard || riskKind) return;
-          notify(`Your ${type} is shared.`);
+          notify(sharedNotice);
           ifInFront(goBack);
         },
         onError(error) {

@@ -1,5 +1,10 @@
 import type { Page } from '@companion/core/model/community';
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -7,8 +12,7 @@ import { useMember } from '@/context/MemberContext';
 import { describeFailure } from '@/lib/notify';
 import { services } from '@/services';
 
-/** Further down than this, a list is left as it is until its reader asks. */
-const PAGES_KEPT_FRESH = 2;
+import { KEPT_PAGES, keptPagesOf } from './lists';
 
 export interface Paging {
   loading: boolean;
@@ -26,6 +30,7 @@ export function usePagedList<T>(
   enabled = true,
 ): { data: InfiniteData<Page<T>, string> | undefined; paging: Paging } {
   const { account } = useMember();
+  const queries = useQueryClient();
   const [refreshing, setRefreshing] = useState(false);
   const query = useInfiniteQuery<Page<T>, Error, InfiniteData<Page<T>, string>, QueryKey, string>({
     queryKey,
@@ -36,7 +41,7 @@ export function usePagedList<T>(
     enabled,
   });
   const { data, error, isFetching, refetch } = query;
-  const keptFresh = enabled && (data?.pages.length ?? 0) <= PAGES_KEPT_FRESH;
+  const keptFresh = enabled && (data?.pages.length ?? 0) <= KEPT_PAGES;
 
   useFocusEffect(
     useCallback(() => {
@@ -62,6 +67,8 @@ export function usePagedList<T>(
       refresh() {
         setRefreshing(true);
         void account.refresh();
+        // Its reader is at the top, and every page held would be fetched in turn before any showed.
+        if (data && !keptFresh) queries.setQueryData(queryKey, keptPagesOf(data));
         void refetch().finally(() => setRefreshing(false));
       },
     },
