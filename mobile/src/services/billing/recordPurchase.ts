@@ -18,6 +18,13 @@ export async function recordPurchase(
   { id, proof }: ShopPurchase,
 ): Promise<void> {
   const body: StorePurchase = { store: shop.store, proof };
-  account.adopt(await api.call<Account>('POST', '/billing/store/verify', body));
-  await shop.finish(id).catch(ignore);
+  const finish = (): Promise<void> => shop.finish(id).catch(ignore);
+  try {
+    account.adopt(await api.call<Account>('POST', '/billing/store/verify', body));
+  } catch (error) {
+    // The server has it for its owner. Left unfinished, it can stop StoreKit from selling again.
+    if (failedWith(error, 'purchase_in_use')) await finish();
+    throw error;
+  }
+  await finish();
 }

@@ -44,6 +44,8 @@ export function createStoreBilling(member: Member, shop: Shop, productIds: strin
       });
     },
     async purchase(productId) {
+      // Play would sell this plan on top of one that it already bills for.
+      if (shop.store === 'google' && (await restore()) === 'purchased') return 'purchased';
       const answer = await shop.buy(productId, member.id).catch(storeFailed);
       if (answer.outcome === 'already-owned') return restore();
       if (answer.outcome !== 'purchased') return answer.outcome;

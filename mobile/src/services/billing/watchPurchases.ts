@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@companion/core/model/time';
+import { isEntitled } from '@companion/core/rules/entitlement';
 
 import type { Member } from '../contracts/auth';
 import type { Shop, ShopPurchase } from '../contracts/billing';
@@ -14,16 +15,20 @@ export function watchPurchases(member: Member, shop: Shop, connectivity: Connect
   const refused = new Set<string>();
   let stopped = false;
 
+  /** Play announces nothing when a held or paused plan resumes, and lists plans with no password. */
+  function unrecorded(): Promise<ShopPurchase[]> {
+    const entitled = isEntitled(member.account.get().entitlement, Date.now());
+    return shop.store === 'google' && !entitled ? shop.owned() : shop.unfinished();
+  }
+
   const catchUp = coalesce(async () => {
-    const unfinished = await shop.unfinished().catch(() => []);
-    for (const purchase of unfinished) heard.set(purchase.id, purchase);
+    for (const purchase of await unrecorded().catch(() => [])) heard.set(purchase.id, purchase);
     for (const purchase of [...heard.values()]) {
       if (stopped || !connectivity.isOnline()) return;
       try {
         if (!refused.has(purchase.id)) await recordPurchase(member, shop, purchase);
         heard.delete(purchase.id);
       } catch (error) {
-        // Left unfinished, so that the member it belongs to can still claim it.
         if (wasRefused(error)) refused.add(purchase.id);
       }
     }
