@@ -33,7 +33,12 @@ export function LeavingCard(): ReactElement {
       {asking === 'delete' && (
         <ConfirmDialog
           title="Delete your account?"
-          message="Everything you have stored with us is erased for good. A store subscription goes on until you cancel it in the store."
+          message={
+            busy
+              ? 'Your account is being deleted. Closing this will not stop it.'
+              : 'Everything you have stored with us is erased for good. A store subscription goes on until you cancel it in the store.'
+          }
+          cancelLabel={busy ? 'Close' : 'Cancel'}
           confirmLabel="Delete for good"
           busy={busy}
           onConfirm={() => deleteAccount(close)}

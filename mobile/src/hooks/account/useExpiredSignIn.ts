@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { notifyFailure } from '@/lib/notify';
 import { services } from '@/services';
 
+import { awaitsDeletion, finishDeletion } from './deletion';
 import { useAuthState } from './useAuthState';
 
 /** Someone in the middle of an urge, or reading crisis help, is not sent to Welcome until after. */
@@ -13,7 +14,10 @@ export function useExpiredSignIn(): void {
   const state = useAuthState();
   const pathname = usePathname();
   const due = state.status === 'signed-in' && state.expired && !UNINTERRUPTED.test(pathname);
+  const member = due ? state.member : null;
   useEffect(() => {
-    if (due) services.auth.closeExpired().catch(notifyFailure);
-  }, [due]);
+    if (!member) return;
+    const leaving = awaitsDeletion(member) ? finishDeletion() : services.auth.closeExpired();
+    leaving.catch(notifyFailure);
+  }, [member]);
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useMember } from '@/context/MemberContext';
+import { useIfInFront } from '@/hooks/ui/useIfInFront';
 import { notifyFailure } from '@/lib/notify';
 import { services } from '@/services';
 import type { ExportFile } from '@/services/contracts/export';
@@ -15,6 +16,7 @@ interface Export {
 
 export function useExport(): Export {
   const member = useMember();
+  const ifInFront = useIfInFront();
   const [offered, offer] = useState<ExportFile | null>(null);
   const handOver = (file: ExportFile): void =>
     void services.files.handOver(file).catch(notifyFailure);
@@ -25,7 +27,7 @@ export function useExport(): Export {
       const now = services.auth.state();
       if (now.status !== 'signed-in' || now.member !== member) return;
       offer(file.complete ? null : file);
-      if (file.complete) handOver(file);
+      if (file.complete) ifInFront(() => handOver(file));
     },
     onError: notifyFailure,
   });

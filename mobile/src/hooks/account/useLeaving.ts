@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { useMember } from '@/context/MemberContext';
-import { describeFailure, notify } from '@/lib/notify';
+import { describeFailure } from '@/lib/notify';
 import { services } from '@/services';
+
+import { deleteAccount } from './deletion';
 
 interface Leaving {
   unsynced: number;
@@ -14,14 +16,11 @@ interface Leaving {
 }
 
 export function useLeaving(): Leaving {
-  const { records, api } = useMember();
+  const member = useMember();
+  const { records } = member;
   const unsynced = useSyncExternalStore(records.subscribe, () => records.unsyncedCount());
   const leave = useMutation({
-    mutationFn: async (erase: boolean) => {
-      if (erase) await api.call('DELETE', '/account');
-      await services.auth.signOut();
-    },
-    onSuccess: (_nothing, erased) => erased && notify('Your account is deleted. Take care.'),
+    mutationFn: (erase: boolean) => (erase ? deleteAccount(member) : services.auth.signOut()),
   });
   return {
     unsynced,
