@@ -1,4 +1,4 @@
-import { DAY_MS } from '@companion/core/model/time';
+import { DAY_MS, MINUTE_MS } from '@companion/core/model/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -58,6 +58,17 @@ test('nor does one that went unanswered long before', async () => {
   await refuseTheSignIn();
   expect(screen.getByText(/safe and waiting/)).toBeTruthy();
   expect(await hasDataOf('cy')).toBe(true);
+});
+
+test('nor one that the account has been seen to outlive', async () => {
+  await launch('ed');
+  replies['DELETE /account'] = noSignal;
+  await askForDeletion();
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await act(() => services.auth.state().member.syncNow());
+  await refuseTheSignIn();
+  expect(screen.getByText(/safe and waiting/)).toBeTruthy();
+  expect(await hasDataOf('ed')).toBe(true);
 });
 
 test('one that is under way does not offer to cancel', async () => {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { notifyFailure } from '@/lib/notify';
 import { services } from '@/services';
 
-import { awaitsDeletion, finishDeletion } from './deletion';
+import { finishDeletion } from './finishDeletion';
 import { useAuthState } from './useAuthState';
 
 /** Someone in the middle of an urge, or reading crisis help, is not sent to Welcome until after. */
@@ -17,7 +17,9 @@ export function useExpiredSignIn(): void {
   const member = due ? state.member : null;
   useEffect(() => {
     if (!member) return;
-    const leaving = awaitsDeletion(member) ? finishDeletion() : services.auth.closeExpired();
+    const leaving = member.account.awaitsDeletion()
+      ? finishDeletion()
+      : services.auth.closeExpired();
     leaving.catch(notifyFailure);
   }, [member]);
 }

@@ -5,7 +5,7 @@ import { useMember } from '@/context/MemberContext';
 import { describeFailure } from '@/lib/notify';
 import { services } from '@/services';
 
-import { deleteAccount } from './deletion';
+import { finishDeletion } from './finishDeletion';
 
 interface Leaving {
   unsynced: number;
@@ -16,11 +16,11 @@ interface Leaving {
 }
 
 export function useLeaving(): Leaving {
-  const member = useMember();
-  const { records } = member;
+  const { records, account } = useMember();
   const unsynced = useSyncExternalStore(records.subscribe, () => records.unsyncedCount());
   const leave = useMutation({
-    mutationFn: (erase: boolean) => (erase ? deleteAccount(member) : services.auth.signOut()),
+    mutationFn: (erase: boolean) =>
+      erase ? account.delete().then(finishDeletion) : services.auth.signOut(),
   });
   return {
     unsynced,

@@ -1,5 +1,5 @@
 import type { Account, ProfileChange, User } from '@companion/core/model/account';
-import { toInstant, type Instant } from '@companion/core/model/time';
+import { DAY_MS, MINUTE_MS, toInstant, type Instant } from '@companion/core/model/time';
 import { extendCrisisFlag } from '@companion/core/rules/crisisFlag';
 
 import type { AccountStore } from '../contracts/account';
@@ -9,6 +9,10 @@ import { ignore } from '../support/turns';
 
 export const ACCOUNT: Slot<Account | null> = { key: 'account', empty: null };
 const UNREPORTED_CRISIS: Slot<Instant | null> = { key: 'unreported-crisis', empty: null };
+const DELETION_SENT: Slot<number | null> = { key: 'deletion-sent.1', empty: null };
+const DELETION_ARRIVES_MS = 5 * MINUTE_MS;
+/** Far shorter than a sign-in's life, so that its running out is not taken for a deletion. */
+const DELETION_AWAITED_MS = 7 * DAY_MS;
 
 export interface DeviceAccount extends AccountStore {
   /** Tells the server of a crisis flag that was raised here, if one is waiting. */
@@ -58,7 +62,11 @@ export function createAccountStore({ session, api, user, ...needs }: Needs): Dev
   }
 
   async function fetch(): Promise<void> {
+    const askedAt = needs.now();
     await inBackground(api.call('GET', '/account'));
+    // An account that is still there this long after was not deleted.
+    if (askedAt - (session.get(DELETION_SENT) ?? askedAt) >= DELETION_ARRIVES_MS)
+      session.clear(DELETION_SENT).catch(ignore);
     const timezone = needs.timezone();
     if (timezone === null || timezone === get().user.timezone) return;
     await inBackground(api.call('PATCH', '/account', { timezone })).catch(dropIfRefused);
@@ -72,6 +80,16 @@ export function createAccountStore({ session, api, user, ...needs }: Needs): Dev
     refresh: () => fetch().catch(ignore),
     async changeProfile(change: ProfileChange) {
       adopt(await api.call<Account>('PATCH', '/account', change));
+    },
+    async delete() {
+      // With no signal, or a sign-in that has already ended, it stops here and leaves no note.
+      await api.call('GET', '/account');
+      await session.set(DELETION_SENT, needs.now()).catch(ignore);
+      await api.call('DELETE', '/account');
+    },
+    awaitsDeletion() {
+      const sentAt = session.get(DELETION_SENT);
+      return sentAt !== null && needs.now() - sentAt < DELETION_AWAITED_MS;
     },
     raiseCrisisFlag() {
       const now = needs.now();

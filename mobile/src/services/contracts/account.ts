@@ -10,6 +10,10 @@ export interface AccountStore extends Observable {
   changeProfile(change: ProfileChange): Promise<void>;
   /** Takes in an account that another route answered with, such as a purchase. */
   adopt(account: Account): void;
+  /** On the server; rejects with an `ApiFailure`. */
+  delete(): Promise<void>;
+  /** When its answer is lost, the server refusing the sign-in is the only sign that it went through. */
+  awaitsDeletion(): boolean;
   /** Takes effect at once, offline too, and reaches the server when it can. */
   raiseCrisisFlag(): void;
 }
