@@ -14,6 +14,7 @@ import {
   say,
   spendFreeMessages,
 } from './kit/coach';
+import { squeeze } from './kit/inspection';
 import { rateUrge } from './kit/urge';
 
 const stored = async (account: TestAccount) =>
@@ -98,6 +99,21 @@ test('offline, nothing is queued and the crisis card still shows', async ({
   expect(await stored(account)).toEqual([]);
   await button(page, 'Retry').click();
   await expect(replies(page)).toHaveCount(1);
+});
+
+test('a reply too tall for the screen is shown from its first line', async ({ page, join }) => {
+  await join();
+  await openCoach(page);
+  await squeeze(page);
+  for (const [sent, text] of ['I want to binge', 'Why do urges happen?'].entries()) {
+    await say(page, text);
+    await expect(async () => {
+      const [log, reply] = await Promise.all(
+        [page.getByRole('log'), replies(page).nth(sent)].map((part) => part.boundingBox()),
+      );
+      expect((reply?.y ?? NaN) - (log?.y ?? NaN)).toBeCloseTo(12, -1);
+    }).toPass({ timeout: 5000 });
+  }
 });
 
 test('a reply can be reported and the conversation cleared', async ({ page, join }) => {

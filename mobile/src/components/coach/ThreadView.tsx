@@ -93,7 +93,7 @@ export function ThreadView({
             modelExpected={coach === 'model'}
             onRetry={conversation.retry}
             onReport={onReport}
-            onAnswerLayout={item === flagged ? measureAnswer : undefined}
+            onAnswerLayout={item === last ? measureAnswer : undefined}
           />
         )}
       />
