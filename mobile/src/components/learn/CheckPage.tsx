@@ -8,6 +8,9 @@ import { Heading, Text } from '@/components/ui/Text';
 
 import { Page } from './Page';
 
+const verdictOn = (correct?: boolean): string =>
+  correct ? 'This is the best fit.' : 'Another fits better. Try one, or carry on.';
+
 type CheckPageProps = {
   check: LessonCheck;
   answer: number | null;
@@ -26,9 +29,10 @@ export function CheckPage({ check, answer, onAnswer }: CheckPageProps): ReactEle
               role="radio"
               label={text}
               selected={index === answer}
+              neutral={!correct}
               onPress={() => {
                 onAnswer(index);
-                AccessibilityInfo.announceForAccessibility(explanation);
+                AccessibilityInfo.announceForAccessibility(`${explanation} ${verdictOn(correct)}`);
               }}
             />
             {index === answer && (
@@ -37,7 +41,7 @@ export function CheckPage({ check, answer, onAnswer }: CheckPageProps): ReactEle
                 text={explanation}
               >
                 <Text variant="small" tone="onCalm">
-                  {correct ? 'This is the best fit.' : 'Another fits better. Try one, or carry on.'}
+                  {verdictOn(correct)}
                 </Text>
               </Notice>
             )}

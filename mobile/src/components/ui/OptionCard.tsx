@@ -12,11 +12,19 @@ const MARKS = {
   checkbox: { on: 'checkbox', off: 'square-outline' },
 } as const;
 
+const LOOKS = {
+  unselected: { face: 'border-line bg-card', mark: 'outline', words: 'ink' },
+  selected: { face: 'border-picked-edge bg-picked', mark: 'pickedEdge', words: 'onPicked' },
+  neutral: { face: 'border-outline bg-calm', mark: 'onCalm', words: 'onCalm' },
+} as const;
+
 type OptionCardProps = {
   label: string;
   detail?: string;
   role: keyof typeof MARKS;
   selected: boolean;
+  /** Selected without the green, which would read as approval. */
+  neutral?: boolean;
   onPress: () => void;
 };
 
@@ -25,8 +33,10 @@ export function OptionCard({
   detail,
   role,
   selected,
+  neutral,
   onPress,
 }: OptionCardProps): ReactElement {
+  const look = selected ? LOOKS[neutral ? 'neutral' : 'selected'] : LOOKS.unselected;
   return (
     <Touchable
       role={role}
@@ -35,16 +45,12 @@ export function OptionCard({
       onPress={onPress}
       className={classNames(
         'flex-row items-center gap-3 rounded-card border-2 px-4 py-3',
-        selected ? 'border-picked-edge bg-picked' : 'border-line bg-card',
+        look.face,
       )}
     >
-      <Icon
-        name={MARKS[role][selected ? 'on' : 'off']}
-        tone={selected ? 'pickedEdge' : 'outline'}
-        size={24}
-      />
+      <Icon name={MARKS[role][selected ? 'on' : 'off']} tone={look.mark} size={24} />
       <View className="flex-1">
-        <Text variant="lead" tone={selected ? 'onPicked' : 'ink'}>
+        <Text variant="lead" tone={look.words}>
           {label}
         </Text>
         {detail ? <Text tone="muted">{detail}</Text> : null}
