@@ -1,5 +1,4 @@
 import { LIMITS } from '@companion/core/model/limits';
-import { screenForRisk } from '@companion/core/safety/screenForRisk';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -9,8 +8,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsInCrisis, useIsSubscribed } from '@/hooks/account/useAccount';
 import { useCoachDraft } from '@/hooks/coach/useCoach';
+import { prepareScreening } from '@/hooks/safety/useRiskScreen';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { afterNextFrame } from '@/lib/afterNextFrame';
 import { classNames } from '@/lib/classNames';
 import { openScreen } from '@/lib/navigation';
 
@@ -18,11 +17,6 @@ import { openScreen } from '@/lib/navigation';
 const ONE_LINE = 28;
 /** The lines around the field leave the room to the thread, which may hold the crisis card. */
 const CAPPED = 'tight:text-[19px] tight:leading-[24px]';
-
-/** Loads the risk model while the keyboard rises, so that Send does not wait for it. */
-function prepareScreening(): void {
-  void afterNextFrame().then(() => screenForRisk('Hello'));
-}
 
 type ComposerProps = {
   offline: boolean;

@@ -3,6 +3,7 @@ import { screenForRisk } from '@companion/core/safety/screenForRisk';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useMember } from '@/context/MemberContext';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 
 const NOTHING_FOUND: RiskVerdict = { flagged: false, seeSomeoneToday: false };
 const TYPING_PAUSE_MS = 2000;
@@ -12,6 +13,11 @@ interface RiskScreen {
   verdict: RiskVerdict;
   /** Call before saving or sending. A hit raises the account's crisis flag. */
   screen: (text: string) => RiskVerdict;
+}
+
+/** Loads the risk model before anything is written, so that Save or Send does not wait for it. */
+export function prepareScreening(): void {
+  void afterNextFrame().then(() => screenForRisk('Hello'));
 }
 
 /** Screens on the device. `typed` is screened at each pause, since some words are never saved. */
@@ -29,6 +35,7 @@ export function useRiskScreen(typed = ''): RiskScreen {
     [account],
   );
 
+  useEffect(prepareScreening, []);
   useEffect(() => {
     if (typed.trim() === '') return;
     const pause = setTimeout(() => screen(typed), TYPING_PAUSE_MS);
