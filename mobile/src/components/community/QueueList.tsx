@@ -52,7 +52,7 @@ export function QueueList(): ReactElement {
         <Sheet title={`Suspend ${suspending.alias}?`} onClose={() => setSuspending(null)}>
           <Text>
             This hides the {suspending.type} and stops them posting and commenting. They keep the
-            tools, the coach and crisis help. It cannot be undone.
+            tools, the coach and crisis help. Only the app’s operator can lift it.
           </Text>
           <Button label={`For ${SUSPENSION_DAYS} days`} onPress={() => suspend('suspend_week')} />
           <Button kind="plain" label="Permanently" onPress={() => suspend('suspend_permanently')} />

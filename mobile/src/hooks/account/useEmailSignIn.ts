@@ -42,7 +42,8 @@ export function useEmailSignIn(): EmailSignIn {
     verifying: check.isPending,
     sendCode(typedEmail) {
       const email = normalizeEmail(typedEmail);
-      if (!isEmail(email))
+      if (email === '') setProblem('Enter your email address first.');
+      else if (!isEmail(email))
         setProblem('That does not look like an email address. Check it for a typo.');
       // After going back, the code already sent to this address still works.
       else if (sentTo === null && request.isSuccess && request.variables === email)
