@@ -107,9 +107,10 @@ test('a reply too tall for the screen is shown from its first line', async ({ pa
   await squeeze(page);
   for (const [sent, text] of ['I want to binge', 'Why do urges happen?'].entries()) {
     await say(page, text);
+    await expect(replies(page)).toHaveCount(sent + 1);
     await expect(async () => {
       const [log, reply] = await Promise.all(
-        [page.getByRole('log'), replies(page).nth(sent)].map((part) => part.boundingBox()),
+        [page.getByRole('log'), replies(page).first()].map((part) => part.boundingBox()),
       );
       expect((reply?.y ?? NaN) - (log?.y ?? NaN)).toBeCloseTo(12, -1);
     }).toPass({ timeout: 5000 });
