@@ -1,6 +1,6 @@
 import { TOPIC_LABELS } from '@companion/core/content/community';
 import { TOPICS, type Topic } from '@companion/core/model/community';
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -66,19 +66,32 @@ export function FeedHeader({ topic, onTopic, onRefresh }: FeedHeaderProps): Reac
           onPress={() => compose(draft.postId)}
         />
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5">
-        <View role="radiogroup" aria-label="Topic" className="flex-row gap-2 px-5">
-          {[null, ...TOPICS].map((choice) => (
-            <Chip
-              key={choice ?? 'all'}
-              role="radio"
-              label={choice ? TOPIC_LABELS[choice] : 'All'}
-              selected={choice === topic}
-              onPress={() => onTopic(choice)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <TopicChips topic={topic} onTopic={onTopic} />
     </>
+  );
+}
+
+/** The chip is marked at once, and the list follows. */
+function TopicChips({ topic, onTopic }: Omit<FeedHeaderProps, 'onRefresh'>): ReactElement {
+  const [marked, mark] = useOptimistic(topic);
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5">
+      <View role="radiogroup" aria-label="Topic" className="flex-row gap-2 px-5">
+        {[null, ...TOPICS].map((choice) => (
+          <Chip
+            key={choice ?? 'all'}
+            role="radio"
+            label={choice ? TOPIC_LABELS[choice] : 'All'}
+            selected={choice === marked}
+            onPress={() =>
+              startTransition(() => {
+                mark(choice);
+                onTopic(choice);
+              })
+            }
+          />
+        ))}
+      </View>
+    </ScrollView>
   );
 }

@@ -1,16 +1,15 @@
-import { REASON_LABELS } from '@companion/core/content/community';
-import { REPORT_REASONS, type Item, type ReportReason } from '@companion/core/model/community';
+import type { Item } from '@companion/core/model/community';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useItemAction } from '@/hooks/community/useItemActions';
 import { describeFailure } from '@/lib/notify';
+
+import { ReportForm } from './ReportForm';
 
 type OptionsSheetProps = { item: Item; onClose: () => void };
 
@@ -18,7 +17,6 @@ type OptionsSheetProps = { item: Item; onClose: () => void };
 export function OptionsSheet({ item, onClose }: OptionsSheetProps): ReactElement {
   const { act, busy, error } = useItemAction(item, onClose);
   const [reporting, setReporting] = useState(false);
-  const [reason, setReason] = useState<ReportReason | null>(null);
   const problem = error && <Notice kind="warm" text={describeFailure(error)} />;
   const hasAuthor = item.state === 'visible';
 
@@ -37,24 +35,10 @@ export function OptionsSheet({ item, onClose }: OptionsSheetProps): ReactElement
     return (
       // Keyed, so that it opens anew and focus moves into it.
       <Sheet key="report" title={`Report this ${item.type}`} onClose={onClose}>
-        <Text tone="muted">The author is never told who reported it.</Text>
-        <View role="radiogroup" aria-label="Reason" className="gap-2">
-          {REPORT_REASONS.map((choice) => (
-            <OptionCard
-              key={choice}
-              role="radio"
-              label={REASON_LABELS[choice]}
-              selected={choice === reason}
-              onPress={() => setReason(choice)}
-            />
-          ))}
-        </View>
-        {problem}
-        <Button
-          label="Send report"
-          disabled={reason === null}
+        <ReportForm
           busy={busy}
-          onPress={() => reason && act({ name: 'report', reason })}
+          problem={problem}
+          onSend={(reason) => act({ name: 'report', reason })}
         />
       </Sheet>
     );

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import { classNames } from '@/lib/classNames';
 import { plural } from '@/utils/plural';
 
@@ -108,8 +109,8 @@ export function ReactionSheet({
           detail={REACTION_WORDS[kind].meaning}
           on={post.myReactions.includes(kind)}
           onPress={() => {
-            onToggle(kind);
             onClose();
+            void afterNextFrame().then(() => onToggle(kind));
           }}
         />
       ))}

@@ -37,10 +37,12 @@ export function Chip({
       )}
       {...props}
     >
-      {shownIcon && <Icon name={shownIcon} tone={tone} size={16} />}
-      <Text tone={tone} className="shrink">
-        {label}
-      </Text>
+      <>
+        {shownIcon && <Icon name={shownIcon} tone={tone} size={16} />}
+        <Text tone={tone} className="shrink">
+          {label}
+        </Text>
+      </>
     </Touchable>
   );
 }

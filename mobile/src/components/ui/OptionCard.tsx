@@ -48,13 +48,15 @@ export function OptionCard({
         look.face,
       )}
     >
-      <Icon name={MARKS[role][selected ? 'on' : 'off']} tone={look.mark} size={24} />
-      <View className="flex-1">
-        <Text variant="lead" tone={look.words}>
-          {label}
-        </Text>
-        {detail ? <Text tone="muted">{detail}</Text> : null}
-      </View>
+      <>
+        <Icon name={MARKS[role][selected ? 'on' : 'off']} tone={look.mark} size={24} />
+        <View className="flex-1">
+          <Text variant="lead" tone={look.words}>
+            {label}
+          </Text>
+          {detail ? <Text tone="muted">{detail}</Text> : null}
+        </View>
+      </>
     </Touchable>
   );
 }

@@ -28,6 +28,7 @@ const Face = memo(function Face({ label, className, disabled, ...props }: Toucha
 /** Everything that can be tapped: named, at least 44 points, and visibly pressed. */
 export function Touchable({ onPress, ...face }: TouchableProps): ReactElement {
   // A new handler alone draws nothing, so choosing one of forty chips does not redraw the rest.
+  // That holds for one child: several arrive as a new array each time, unless in a fragment.
   const handler = useRef(onPress);
   useLayoutEffect(() => {
     handler.current = onPress;

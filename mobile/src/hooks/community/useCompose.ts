@@ -8,6 +8,7 @@ import { useMember } from '@/context/MemberContext';
 import { useDeviceValue } from '@/hooks/records/useDeviceValue';
 import { useRiskScreen } from '@/hooks/safety/useRiskScreen';
 import { useIfInFront } from '@/hooks/ui/useIfInFront';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import { goBack } from '@/lib/navigation';
 import { describeFailure, notify } from '@/lib/notify';
 import { services } from '@/services';
@@ -125,6 +126,6 @@ export function useCompose(postId: string | null): Compose {
     problem,
     sending: sharing.isPending,
     shared: sharing.data ?? null,
-    send,
+    send: () => void afterNextFrame().then(send),
   };
 }

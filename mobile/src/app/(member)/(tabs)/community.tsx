@@ -1,5 +1,5 @@
 import type { Topic } from '@companion/core/model/community';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { FeedHeader } from '@/components/community/FeedHeader';
 import { ItemList } from '@/components/community/ItemList';
@@ -12,7 +12,7 @@ import { openScreen } from '@/lib/navigation';
 
 export default function CommunityRoute(): ReactElement {
   const [topic, setTopic] = useState<Topic | null>(null);
-  const { items, paging } = useFeed(useDeferredValue(topic));
+  const { items, paging } = useFeed(topic);
   const bottomRoom = useTabBarRoom();
   return (
     <TabScreen title="Community" scrolls={false}>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Segments } from '../Segments';
@@ -14,10 +14,11 @@ const VIEWS = [
 
 export function Distraction({ session }: ToolProps): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('ideas');
+  const drawn = useDeferredValue(view);
   return (
     <>
       <View className="grow px-5 pb-10">
-        {view === 'ideas' ? <IdeaDeck session={session} /> : <LoopPuzzle />}
+        {drawn === 'ideas' ? <IdeaDeck session={session} /> : <LoopPuzzle />}
       </View>
       <Guidance session={session} quiet>
         <Segments label="Distraction" options={VIEWS} value={view} onChange={setView} />
