@@ -2,7 +2,7 @@ import { TOOL_NAMES, URGE_LABELS } from '@companion/core/content/urge/labels';
 import { URGE_HINTS } from '@companion/core/content/urge/reasons';
 import { LIMITS } from '@companion/core/model/limits';
 import { URGE_TYPES } from '@companion/core/model/records';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
@@ -28,6 +28,9 @@ const HUNGER_ANSWERS = [
 export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
   const { urgeType, intensity, hunger, toolId, minutes, answer } = picker;
   const Summary = picker.atLimit ? View : IfRoomy;
+  // A new type is marked at once, and its tools follow.
+  const earlier = useDeferredValue(picker);
+  const listed = earlier.urgeType === urgeType ? picker : earlier;
   return (
     <StackScreen
       title="Right now"
@@ -82,7 +85,7 @@ export function ToolPicker({ picker }: { picker: UrgePicker }): ReactElement {
       </Card>
 
       <Later>
-        <ToolOptions picker={picker} />
+        <ToolOptions picker={listed} />
       </Later>
     </StackScreen>
   );
