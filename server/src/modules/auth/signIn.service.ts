@@ -87,8 +87,8 @@ export class SignInService {
   /** Polled, because a notification would be missed while the database restarts. */
   async noticeEndedElsewhere(): Promise<void> {
     if (this.watchers.size === 0) return;
-    const watched = [...this.watchers].map(({ member }) => member.signInId);
-    const ended = new Set(await this.signIns.findEnded(watched));
+    const watched = new Set([...this.watchers].map(({ member }) => member.signInId));
+    const ended = new Set(await this.signIns.findEnded([...watched]));
     this.announce((member) => ended.has(member.signInId));
   }
 

@@ -6,10 +6,9 @@ import { WebSocketServer } from 'ws';
 import { COACH_SOCKET_PATH } from '@companion/core/model/coach';
 import { SECOND_MS } from '@companion/core/model/time';
 
-import { Connection, type ConnectionParts } from './connection';
+import { BEAT_EVERY_MS, Connection, type ConnectionParts } from './connection';
 import { MemberLimits } from './memberLimits';
 
-const BEAT_EVERY_MS = 30 * SECOND_MS;
 /** Well past the longest message, so that one that is too long is still screened. */
 const MAX_FRAME_BYTES = 128 * 1024;
 /** For a peer to answer a close, where ws would wait 30 seconds. */
@@ -30,10 +29,7 @@ export class CoachSocket {
   private readonly draining = new AbortController();
   private readonly stopping = new AbortController();
   private readonly parts: ConnectionParts;
-  private readonly pulse = setInterval(() => {
-    this.limits.beat();
-    for (const connection of this.connections) connection.beat();
-  }, BEAT_EVERY_MS).unref();
+  private readonly pulse = setInterval(() => this.limits.beat(), BEAT_EVERY_MS).unref();
 
   constructor(parts: Omit<ConnectionParts, 'limits' | 'draining' | 'stopping'>) {
     const { limits, draining, stopping } = this;

@@ -15,6 +15,7 @@ import type { MemberLimits } from './memberLimits';
 import type { ReplyService } from './reply.service';
 import type { Gate } from './testMode';
 
+export const BEAT_EVERY_MS = 30 * SECOND_MS;
 const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 const FRAMES_PER_BEAT = 600;
 const MAX_UNREAD_BYTES = 1024 * 1024;
@@ -48,7 +49,12 @@ export class Connection {
     const deadline = setTimeout(() => {
       if (!this.member) socket.close(CLOSE_UNAUTHORIZED);
     }, AUTH_TIMEOUT_MS);
-    socket.on('close', () => clearTimeout(deadline));
+    // Its own, because pinging thousands in one go holds up every reply.
+    const pulse = setInterval(() => this.beat(), BEAT_EVERY_MS);
+    socket.on('close', () => {
+      clearTimeout(deadline);
+      clearInterval(pulse);
+    });
     // ws has already begun closing with the fitting code; unheard, the event would end the process.
     socket.on('error', () => {});
     socket.on('pong', () => (this.heard = true));
@@ -65,17 +71,17 @@ export class Connection {
     );
   }
 
+  closeIfIdle(): void {
+    if (this.inHand.size === 0) this.socket.close(CLOSE_RESTARTING);
+  }
+
   /** Drops a peer that did not answer the last beat, or does not read what it is sent. */
-  beat(): void {
+  private beat(): void {
     if (!this.heard || this.socket.bufferedAmount > MAX_UNREAD_BYTES)
       return this.socket.terminate();
     this.heard = false;
     this.frames = 0;
     this.socket.ping();
-  }
-
-  closeIfIdle(): void {
-    if (this.inHand.size === 0) this.socket.close(CLOSE_RESTARTING);
   }
 
   private get isOpen(): boolean {
