@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './Card';
+import { Later } from './Later';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Title } from './Text';
 
@@ -11,19 +12,21 @@ export function Dialog({ title, onClose, children }: OverlayProps): ReactElement
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
-      <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center p-5 tight:p-2"
-          >
-            <Card className="w-full max-w-[420px] gap-4">
-              <Title key={title}>{title}</Title>
-              {children}
-            </Card>
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </View>
+      <Later>
+        <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow items-center justify-center p-5 tight:p-2"
+            >
+              <Card className="w-full max-w-[420px] gap-4">
+                <Title key={title}>{title}</Title>
+                {children}
+              </Card>
+            </ScrollView>
+          </KeyboardAvoidingView>
+        </View>
+      </Later>
     </Overlay>
   );
 }
