@@ -43,19 +43,7 @@ Object.assign(replies, {
 });
 
 beforeAll(() => {
-  const user = {
-    id: 'ana',
-    role: 'moderator',
-    alias: 'Quiet Harbour',
-    patterns: [],
-    goals: [],
-    reminderTime: null,
-    timezone: 'Europe/London',
-    onboarded: true,
-    createdAt,
-    suspendedUntil: null,
-  };
-  server.accounts.set('ana', { user, entitlement: null, crisisUntil: null });
+  server.register('ana', { role: 'moderator' });
   const stamp = { updatedAt: createdAt };
   server.put('ana', { ...session(24 * 365), ...stamp, type: 'urge-session', id: 'past' });
   server.put('ana', { ...reflection('My words'), ...stamp, type: 'reflection', id: 'note' });
@@ -118,8 +106,7 @@ test('Welcome draws for someone who is signed out', async () => {
 });
 
 test('a member keeps an alias that has since been reserved, and can finish onboarding', async () => {
-  const user = { ...server.accounts.get('ana').user, id: 'bo', alias: 'Mod Bo', onboarded: false };
-  server.accounts.set('bo', { user, entitlement: null, crisisUntil: null });
+  server.register('bo', { alias: 'Mod Bo', onboarded: false });
   replies['PATCH /account'] = (request) => {
     expect(request.body.alias).toBeUndefined();
     return server.answer({ ...request, body: JSON.parse(JSON.stringify(request.body)) });

@@ -28,19 +28,7 @@ function readFeed({ path }) {
 }
 
 beforeEach(async () => {
-  const user = {
-    id: 'ana',
-    role: 'member',
-    alias: 'Quiet Harbour',
-    patterns: [],
-    goals: [],
-    reminderTime: null,
-    timezone: 'Europe/London',
-    onboarded: true,
-    createdAt,
-    suspendedUntil: null,
-  };
-  server.accounts.set('ana', { user, entitlement: null, crisisUntil: null });
+  server.register('ana');
   feed = [post('a')];
   for (const request of Object.keys(replies)) delete replies[request];
   replies['GET /community/posts'] = readFeed;

@@ -84,10 +84,26 @@ export class FakeServer {
     };
   }
 
-  private signIn(id: string): unknown {
-    const user = { id, role: 'member', alias: 'Quiet Harbour', timezone: 'UTC', onboarded: true };
-    const account = this.accounts.get(id) ?? { user, entitlement: null, crisisUntil: null };
+  register(id: string, profile = {}): Account {
+    const user = {
+      id,
+      role: 'member',
+      alias: 'Quiet Harbour',
+      patterns: [],
+      goals: [],
+      reminderTime: null,
+      timezone: 'UTC',
+      onboarded: true,
+      suspendedUntil: null,
+      ...profile,
+    };
+    const account = { user, entitlement: null, crisisUntil: null };
     this.accounts.set(id, account);
+    return account;
+  }
+
+  private signIn(id: string): unknown {
+    const account = this.accounts.get(id) ?? this.register(id);
     return { ...this.issue(id), user: account.user };
   }
 
