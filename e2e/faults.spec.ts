@@ -4,7 +4,7 @@ import type { RecordPage } from '@companion/core/model/records';
 import { HOUR_MS, toInstant } from '@companion/core/model/time';
 import type { Page } from '@playwright/test';
 
-import { button, expect, shown, test } from './kit';
+import { button, expect, openHistory, shown, test } from './kit';
 import type { TestAccount } from './kit/accounts';
 import { field, openCoach, replies, say } from './kit/coach';
 import { rateUrge, sessionsOf, startUrge, timer } from './kit/urge';
@@ -91,7 +91,7 @@ test('the server killed mid-sync, with a write stored and not answered, loses an
     await reflect(page, words);
     await button(page, 'Done').click();
   }
-  await button(page, /^History/).click();
+  await openHistory(page);
 
   const killed = new Promise<void>((resolve) => {
     void page.route(

@@ -1,4 +1,4 @@
-import { button, expect, shown, test } from './kit';
+import { button, expect, openHistory, shown, test } from './kit';
 import { createAccount, newEmail, signIn } from './kit/accounts';
 import { card, post, visitAs } from './kit/community';
 import { rateUrge, sessionsOf, startUrge } from './kit/urge';
@@ -40,7 +40,7 @@ test('a session and its reflection reach a second phone after the server is kill
   await page.getByRole('checkbox', { name: 'Tired' }).click();
   await button(page, 'Save').click();
   await button(page, 'Done').click();
-  await button(page, /^History/).click();
+  await openHistory(page);
   await expect(shown(page, /Synced/)).toHaveCount(2);
   expect(await sessionsOf(account)).toMatchObject([{ outcome: 'rode_out' }]);
 
@@ -49,7 +49,7 @@ test('a session and its reflection reach a second phone after the server is kill
 
   const second = await anotherPhone();
   await signIn(second, server, account.email);
-  await button(second, /^History/).click();
+  await openHistory(second);
   await expect(shown(second, /Drop of 5/)).toBeVisible();
   await expect(button(second, /^Reflection\. Tired/)).toBeVisible();
 });

@@ -132,6 +132,7 @@ test.describe('on a touch screen', () => {
     await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(shown(page, `3 of ${cards.length + 2}`)).toBeVisible();
     await button(page, 'Back').click();
+    await expect(page).toHaveURL('/');
     await expect(button(page, `Carry on reading: ${title}`)).toBeVisible();
     await page.reload();
     await button(page, `Carry on reading: ${title}`).click();

@@ -1,4 +1,4 @@
-import { button, expect, shown, test } from './kit';
+import { button, expect, openHistory, shown, test } from './kit';
 import { rateUrge, startUrge } from './kit/urge';
 
 const thoughts = (page) => page.getByRole('textbox', { name: 'Thoughts' });
@@ -15,7 +15,7 @@ test('check 3: a reflection written offline shows at once and syncs later', asyn
   join,
 }) => {
   const account = await join();
-  await button(page, /^History/).click();
+  await openHistory(page);
   await page.context().setOffline(true);
   await reflect(page, 'A long day, and I still had dinner');
   await button(page, 'Done').click();
@@ -34,7 +34,7 @@ test('check 4: a reflection is edited, then deleted here and on the server', asy
   join,
 }) => {
   const account = await join();
-  await button(page, /^History/).click();
+  await openHistory(page);
   await reflect(page, 'First words');
   await button(page, 'Done').click();
   await button(page, /^Reflection\. First words/).click();
@@ -61,6 +61,7 @@ test('a draft over the limit is kept whole, through a refusal and a relaunch', a
   await reflect(page, long);
   await expect(shown(page, /holds up to 2000 characters/)).toBeVisible();
   await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
   await button(page, /^Finish your reflection/).waitFor();
   await page.reload();
   await button(page, /^Finish your reflection/).click();

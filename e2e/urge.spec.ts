@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { button, expect, shown, test } from './kit';
+import { button, expect, openHistory, shown, test } from './kit';
 import { pickUrge, radio, rateUrge, sessionsOf, startUrge, timer } from './kit/urge';
 
 test.beforeEach(({ page }) => page.clock.install());
@@ -22,7 +22,7 @@ test('check 2: a binge urge at 8, ridden out to 3, shows a drop of 5 in History'
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await rateUrge(page, 3, 'Rode it out');
   await button(page, 'Skip').click();
-  await button(page, /^History/).click();
+  await openHistory(page);
   await expect(button(page, /Binge.*Rode it out/)).toContainText(/drop of 5/i);
 });
 

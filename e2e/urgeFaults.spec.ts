@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, shown, test } from './kit';
+import { button, expect, openHistory, shown, test } from './kit';
 import { pickUrge, rateUrge, sessionsOf, startUrge, timer } from './kit/urge';
 
 declare global {
@@ -120,7 +120,7 @@ for (const away of ['locked', 'killed']) {
 
     await expect(button(page, 'I have an urge')).toBeVisible();
     await expect.poll(() => sessionsOf(account)).toMatchObject([{ outcome: 'abandoned' }]);
-    await button(page, /^History/).click();
+    await openHistory(page);
     await expect(shown(page, /Not finished/)).toBeVisible();
   });
 }
@@ -141,7 +141,7 @@ test('an outcome given on another phone is not overwritten by abandonment', asyn
   await page.reload();
   await expect(button(page, 'I have an urge')).toBeVisible();
   await page.clock.fastForward('31:00');
-  await button(page, /^History/).click();
+  await openHistory(page);
   await expect(button(page, /Binge.*Partly/)).toBeVisible();
 });
 

@@ -61,3 +61,9 @@ export function shown(page: Page, text: string | RegExp): Locator {
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
 }
+
+/** Waits for History, since Home has buttons of the same names until it is covered. */
+export async function openHistory(page: Page): Promise<void> {
+  await button(page, /^History/).click();
+  await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
+}
