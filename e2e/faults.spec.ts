@@ -7,6 +7,7 @@ import type { Page } from '@playwright/test';
 import { button, expect, openHistory, shown, test } from './kit';
 import type { TestAccount } from './kit/accounts';
 import { field, openCoach, replies, say } from './kit/coach';
+import { reflect, thoughts } from './kit/reflection';
 import { rateUrge, sessionsOf, startUrge, timer } from './kit/urge';
 
 declare global {
@@ -16,7 +17,6 @@ declare global {
 }
 
 const COULD_NOT_STORE = /Your phone could not store that/;
-const thoughts = (page: Page) => page.getByRole('textbox', { name: /thoughts/i });
 
 async function fillStorage(page: Page): Promise<void> {
   await page.evaluate(() => {
@@ -27,12 +27,6 @@ async function fillStorage(page: Page): Promise<void> {
       return put.apply(this, given);
     };
   });
-}
-
-async function reflect(page: Page, words: string): Promise<void> {
-  await button(page, 'New reflection').click();
-  await thoughts(page).fill(words);
-  await button(page, 'Save').click();
 }
 
 async function reflectionsOf({ api }: TestAccount): Promise<string[]> {

@@ -1,14 +1,8 @@
 import { button, expect, openHistory, shown, test } from './kit';
+import { reflect, thoughts } from './kit/reflection';
 import { rateUrge, startUrge } from './kit/urge';
 
-const thoughts = (page) => page.getByRole('textbox', { name: 'Thoughts' });
 const onServer = async (account) => (await account.api('GET', '/records')).records;
-
-async function reflect(page, text) {
-  await button(page, 'New reflection').click();
-  await thoughts(page).fill(text);
-  await button(page, 'Save').click();
-}
 
 test('check 3: a reflection written offline shows at once and syncs later', async ({
   page,
